@@ -1,0 +1,3 @@
+export * from './createDatabase.js';
+export * from './errors.js';
+export * from './migrateDatabase.js';

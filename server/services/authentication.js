@@ -1,0 +1,57 @@
+import { AppError } from '@hopword/core';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { sessions } from '../db/schema/index.js';
+import { addSecondsToNow, DAY_SECONDS, NOW } from '../db/time.js';
+import { hashToken } from './tokens.js';
+
+/** How long each type of session lasts after its last use. */
+export const SESSION_LIFETIME_SECONDS = {
+  cookie: 30 * DAY_SECONDS,
+  token: 90 * DAY_SECONDS,
+  extension: 365 * DAY_SECONDS,
+};
+
+const IS_RENEWAL_DUE = sql`${sessions.lastUsedAt} < now() - interval '5 minutes'`;
+
+/** The selection that makes a "caller", which services take to identify who is asking. */
+export const CALLER_COLUMNS = {
+  sessionId: sessions.id,
+  userId: sessions.userId,
+  sessionType: sessions.type,
+  scopeWorkspaceId: sessions.scopeWorkspaceId,
+  selectedWorkspaceId: sessions.selectedWorkspaceId,
+  isRenewalDue: IS_RENEWAL_DUE,
+};
+
+export function createInvalidTokenError() {
+  return new AppError('invalid_token', 'The token is missing, invalid or expired');
+}
+
+/** The SQL condition for the unexpired session with `tokenHash`, a value or a placeholder. */
+export function matchesValidSession(tokenHash) {
+  return and(
+    eq(sessions.tokenHash, tokenHash),
+    gt(sessions.expiresAt, NOW),
+    or(isNull(sessions.tokenExpiresAt), gt(sessions.tokenExpiresAt, NOW)),
+  );
+}
+
+/** Returns the caller that `token` authenticates, or null. */
+export async function findCaller(db, token) {
+  const [caller] = await db
+    .select(CALLER_COLUMNS)
+    .from(sessions)
+    .where(matchesValidSession(hashToken(token)));
+  return caller ?? null;
+}
+
+/** Restarts the session's lifetime. Call it only when `caller.isRenewalDue`, to keep writes rare. */
+export async function renewSession(db, caller) {
+  await db
+    .update(sessions)
+    .set({
+      lastUsedAt: NOW,
+      expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS[caller.sessionType]),
+    })
+    .where(and(eq(sessions.id, caller.sessionId), IS_RENEWAL_DUE));
+}
