@@ -1,0 +1,40 @@
+export function createWorkspaceMutations({ api, workspaces }) {
+  const { findWorkspace, mergeWorkspace, refreshWorkspaces, selectWorkspace } = workspaces;
+
+  async function joinWorkspace(workspaceId) {
+    await refreshWorkspaces();
+    selectWorkspace(workspaceId);
+  }
+
+  return {
+    /** `input.id` must stay the same across retries. */
+    async createWorkspace(input) {
+      const workspace = await api.createWorkspace(input);
+      await joinWorkspace(workspace.id);
+    },
+
+    async acceptInvitation(membershipId) {
+      const membership = await api.acceptInvitation(membershipId);
+      await joinWorkspace(membership.workspaceId);
+    },
+
+    /** Declines an invitation or leaves a workspace. */
+    async endMembership(membershipId) {
+      await api.deleteMembership(membershipId);
+      await refreshWorkspaces();
+    },
+
+    async updateWorkspace(id, changes) {
+      const pickChangedFields = (workspace) =>
+        Object.fromEntries(['id', ...Object.keys(changes)].map((key) => [key, workspace[key]]));
+      const previousValues = pickChangedFields(findWorkspace(id));
+      mergeWorkspace({ id, ...changes });
+      try {
+        mergeWorkspace(pickChangedFields(await api.updateWorkspace(id, changes)));
+      } catch (error) {
+        mergeWorkspace(previousValues);
+        throw error;
+      }
+    },
+  };
+}
