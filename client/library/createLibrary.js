@@ -34,6 +34,7 @@ export function createLibrary({ storage, userId, ...options }) {
     store: state.store,
     cacheLoaded,
     pull: puller.pull,
+    getCursor: () => state.replica.getPosition().cursor,
     mergeRecord: state.mergeRecord,
     close: state.close,
     resolveKeyword: (goPath) => resolveKeyword(state.getKeywordIndex(), goPath),
