@@ -3,6 +3,7 @@ import { closeDatabase, createDatabase, migrateDatabase, unwrapQueryError } from
 import { createLogger } from './logger.js';
 import { createMailer } from './mail/createMailer.js';
 import { readSettings, SettingsError } from './settings.js';
+import { createOidcClient } from './sso/createOidcClient.js';
 
 function exitWithMessage(message) {
   console.error(message);
@@ -22,7 +23,8 @@ const settings = loadSettings();
 const logger = createLogger(settings);
 const db = createDatabase(settings.databaseUrl, { poolSize: settings.databasePoolSize });
 const mailer = createMailer(settings);
-const server = createServer({ db, mailer, settings, logger });
+const oidcClient = settings.oidc && createOidcClient(settings.oidc);
+const server = createServer({ db, mailer, oidcClient, settings, logger });
 
 await migrateDatabase(db).catch((error) => {
   const { message, code } = unwrapQueryError(error);

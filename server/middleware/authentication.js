@@ -1,6 +1,6 @@
 import { assertPermission } from '../services/access.js';
 import { createInvalidTokenError, findCaller, renewSession } from '../services/authentication.js';
-import { readCookie, SESSION_COOKIE_NAME, setSessionCookie } from './sessionCookie.js';
+import { readSessionCookie, setSessionCookie } from './sessionCookie.js';
 
 const BEARER_HEADER = /^Bearer +(\S+)$/i;
 const SAFE_METHODS = ['GET', 'HEAD'];
@@ -9,7 +9,7 @@ const SAFE_METHODS = ['GET', 'HEAD'];
 export function readCredentials(request) {
   const bearerToken = BEARER_HEADER.exec(request.headers.authorization ?? '')?.[1];
   if (bearerToken) return { token: bearerToken, isCookie: false };
-  const cookieToken = readCookie(request, SESSION_COOKIE_NAME);
+  const cookieToken = readSessionCookie(request);
   return cookieToken ? { token: cookieToken, isCookie: true } : null;
 }
 

@@ -3,12 +3,12 @@ import { SESSION_LIFETIME_SECONDS } from '../services/authentication.js';
 
 export const SESSION_COOKIE_NAME = 'hopword_session';
 
-export function getCookieOptions({ publicUrl }) {
+function getCookieOptions({ publicUrl }) {
   return { httpOnly: true, sameSite: 'lax', secure: publicUrl.startsWith('https:') };
 }
 
-export function readCookie(request, name) {
-  return parseCookies(request.headers.cookie ?? '')[name];
+export function readSessionCookie(request) {
+  return parseCookies(request.headers.cookie ?? '')[SESSION_COOKIE_NAME];
 }
 
 export function setSessionCookie(response, settings, token) {

@@ -28,7 +28,7 @@ export function assertPermission(isPermitted, message = 'The caller may not perf
   if (!isPermitted) throw new AppError('permission_denied', message);
 }
 
-/** Serializes the writes in a workspace. A transaction takes this lock before any other. */
+/** Serializes the writes in a workspace. Take this lock before that of any row in it. */
 export async function lockWorkspace(tx, workspaceId) {
   await tx
     .select({ id: workspaces.id })

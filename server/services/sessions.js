@@ -10,6 +10,7 @@ import {
 } from './access.js';
 import { createInvalidTokenError, SESSION_LIFETIME_SECONDS } from './authentication.js';
 import { generateToken, hashToken } from './tokens.js';
+import { lockUser } from './users.js';
 
 /** The NOTIFY channel whose payload is the id of a session that ended. */
 export const SESSION_ENDED_CHANNEL = 'session_ended';
@@ -156,13 +157,21 @@ export async function selectWorkspace(db, caller, workspaceId) {
 
 export function createExtensionToken(db, caller, workspaceId, { deviceName }) {
   return db.transaction(async (tx) => {
+    // These locks order the new token against a password change, a removal and a sign-out.
+    await lockUser(tx, caller.userId);
     const { workspace } = await lockWorkspaceAsMember(tx, caller, workspaceId);
+    const [issuer] = await tx
+      .select()
+      .from(sessions)
+      .where(eq(sessions.id, caller.sessionId))
+      .for('key share');
+    if (!issuer) throw createInvalidTokenError();
     return createSession(tx, {
       type: 'extension',
       userId: caller.userId,
       deviceName,
       scopeWorkspaceId: workspace.id,
-      parentSessionId: caller.sessionType === 'token' ? caller.sessionId : null,
+      parentSessionId: issuer.type === 'token' ? issuer.id : null,
     });
   });
 }

@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createValidationError, foldText } from '@hopword/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { memberships, users, workspaces } from '../db/schema/index.js';
-import { IS_ACTIVE_MEMBERSHIP } from './access.js';
-import { createInvalidTokenError } from './authentication.js';
+import { memberships, workspaces } from '../db/schema/index.js';
+import { IS_ACTIVE_MEMBERSHIP, lockWorkspaceAsAdmin } from './access.js';
+import { advanceRevision } from './revisions.js';
+import { lockUser } from './users.js';
 
 const MAX_SLUG_BASE_LENGTH = 32;
 const SLUG_SUFFIX_BYTES = 3;
@@ -62,12 +63,7 @@ async function getRepeatedWorkspace(tx, caller, workspaceId) {
 
 export function createWorkspace(db, caller, { id = randomUUID(), ...fields }) {
   return db.transaction(async (tx) => {
-    const [owner] = await tx
-      .select()
-      .from(users)
-      .where(eq(users.id, caller.userId))
-      .for('key share');
-    if (!owner) throw createInvalidTokenError();
+    const owner = await lockUser(tx, caller.userId);
     const workspace = await insertWorkspace(tx, { ...fields, id, ownerId: owner.id });
     if (!workspace) return getRepeatedWorkspace(tx, caller, id);
     const [membership] = await tx
@@ -80,6 +76,25 @@ export function createWorkspace(db, caller, { id = randomUUID(), ...fields }) {
         status: 'active',
       })
       .returning();
+    return serializeWorkspace({ workspace, membership });
+  });
+}
+
+/** Applies `changes` under a new revision, so that clients pull them. Returns the row. */
+export async function saveWorkspaceSettings(tx, workspaceId, changes) {
+  const settingsRevision = await advanceRevision(tx, workspaceId);
+  const [workspace] = await tx
+    .update(workspaces)
+    .set({ ...changes, settingsRevision })
+    .where(eq(workspaces.id, workspaceId))
+    .returning();
+  return workspace;
+}
+
+export function updateWorkspace(db, caller, workspaceId, changes) {
+  return db.transaction(async (tx) => {
+    const { membership } = await lockWorkspaceAsAdmin(tx, caller, workspaceId);
+    const workspace = await saveWorkspaceSettings(tx, membership.workspaceId, changes);
     return serializeWorkspace({ workspace, membership });
   });
 }

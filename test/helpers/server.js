@@ -1,3 +1,4 @@
+import { startOidcProvider } from '../../dev/oidcProvider.js';
 import { startSmtpServer } from '../../dev/smtpServer.js';
 import { createServer } from '../../server/createServer.js';
 import { createLogger } from '../../server/logger.js';
@@ -20,9 +21,10 @@ export function buildTestEnv({ databaseUrl, smtpUrl, port }) {
 
 /**
  * Starts the server in this process, with its own database and SMTP stand-in. `env` overrides
- * environment variables. `request(method, path, options)` is `sendRequest` bound to the server.
+ * environment variables. `ssoAccounts`, a list of claims, starts an identity provider with those
+ * logins. `request(method, path, options)` is `sendRequest` bound to the server.
  */
-export async function startTestServer({ env, poolSize } = {}) {
+export async function startTestServer({ env, poolSize, ssoAccounts } = {}) {
   const database = await createTestDatabase({ poolSize });
   const smtpServer = await startSmtpServer();
   const port = await findFreePort();
@@ -31,10 +33,14 @@ export async function startTestServer({ env, poolSize } = {}) {
     ...buildTestEnv({ databaseUrl: database.url, smtpUrl: smtpServer.url, port }),
     ...env,
   });
+  const oidcProvider =
+    ssoAccounts &&
+    (await startOidcProvider({ publicUrl: settings.publicUrl, accounts: ssoAccounts }));
   const logEntries = [];
   const logger = createLogger(settings, { write: (line) => logEntries.push(JSON.parse(line)) });
   const mailer = createMailer(settings);
-  const server = createServer({ db: database.db, mailer, settings, logger });
+  const oidcClient = oidcProvider?.oidcClient;
+  const server = createServer({ db: database.db, mailer, oidcClient, settings, logger });
   await server.listen();
 
   return {
@@ -43,13 +49,13 @@ export async function startTestServer({ env, poolSize } = {}) {
     db: database.db,
     databaseUrl: database.url,
     smtpServer,
+    oidcProvider,
     logEntries,
     request: (method, path, options) => sendRequest(url, method, path, options),
     async close() {
       await server.close();
       mailer.close();
-      await smtpServer.close();
-      await database.drop();
+      await Promise.all([smtpServer.close(), oidcProvider?.close(), database.drop()]);
     },
   };
 }
