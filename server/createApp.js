@@ -1,29 +1,66 @@
+import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import express from 'express';
 import { createAuthentication } from './middleware/authentication.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errors.js';
 import { createRequestLog } from './middleware/requestLog.js';
 import { createSecurityHeaders, disableCaching } from './middleware/securityHeaders.js';
+import { createAccountRouter } from './routes/account.js';
+import { createDashboardRouter } from './routes/dashboard.js';
 import { createHealthRouter } from './routes/health.js';
+import { createMembershipsRouter } from './routes/memberships.js';
+import { createPasswordsRouter } from './routes/passwords.js';
+import { createSessionsRouter } from './routes/sessions.js';
+import { createSsoRouter } from './routes/sso.js';
+import { createWorkspacesRouter } from './routes/workspaces.js';
+import { createRateLimiter } from './services/rateLimiter.js';
+import { createLinkRouter } from './routes/links.js';
+import { createOpenSearchRouter } from './routes/openSearch.js';
+import { createRedirectRouter } from './routes/redirects.js';
+import { createTagRouter } from './routes/tags.js';
+import { createUsageRouter } from './routes/usage.js';
+import { createKeywordResolver } from './services/redirects.js';
+import { createVisitRecorder } from './services/visits.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
+const DASHBOARD_DIRECTORY = fileURLToPath(new URL('../dashboard/dist', import.meta.url));
 
 /** Every router is mounted at the root and declares its full paths. */
 export function createApp(dependencies) {
-  const context = { ...dependencies, ...createAuthentication(dependencies) };
+  const rateLimiter = createRateLimiter(dependencies.db);
+  const context = {
+    ...dependencies,
+    ...createAuthentication(dependencies),
+    rateLimiter,
+    keywordResolver: createKeywordResolver(dependencies.db),
+    recordVisit: createVisitRecorder(dependencies.db),
+  };
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
   app.set('trust proxy', context.settings.trustProxy);
 
   app.use(createRequestLog(context));
+  // Redirects are most of the traffic, and need none of the middleware below.
+  app.use(createRedirectRouter(context));
 
   app.use(createSecurityHeaders(context));
   app.use(compression());
+  app.use(createDashboardRouter(DASHBOARD_DIRECTORY));
   app.use(disableCaching);
   app.use(express.json({ limit: MAX_JSON_BYTES }));
 
   app.use(createHealthRouter(context));
+  app.use(createPasswordsRouter(context));
+  if (context.oidcClient) app.use(createSsoRouter(context));
+  app.use(createSessionsRouter(context));
+  app.use(createAccountRouter(context));
+  app.use(createWorkspacesRouter(context));
+  app.use(createMembershipsRouter(context));
+  app.use(createLinkRouter(context));
+  app.use(createUsageRouter(context));
+  app.use(createTagRouter(context));
+  app.use(createOpenSearchRouter(context));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context));

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createApp } from './createApp.js';
+import { createEventHub } from './events/createEventHub.js';
+import { createCleanupJob } from './services/cleanup.js';
 
 // Longer than the idle timeout of common reverse proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
@@ -22,18 +24,22 @@ async function drainConnections(httpServer) {
 export function createServer({ db, mailer, oidcClient = null, settings, logger }) {
   const app = createApp({ db, mailer, oidcClient, settings, logger });
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const eventHub = createEventHub({ db, settings, logger });
+  const cleanupJob = createCleanupJob({ db, logger });
 
   return {
     /** Resolves to the bound `{ address, port }`. */
     async listen() {
       httpServer.listen(settings.port, settings.host);
       await once(httpServer, 'listening');
+      eventHub.start(httpServer);
+      cleanupJob.start();
       return httpServer.address();
     },
 
     /** Stops accepting connections, and resolves once the requests in progress are answered. */
     async close() {
-      await drainConnections(httpServer);
+      await Promise.all([drainConnections(httpServer), eventHub.close(), cleanupJob.stop()]);
     },
   };
 }

@@ -1,3 +1,4 @@
 export * from './accounts.js';
+export * from './library.js';
 export * from './sessions.js';
 export * from './workspaces.js';

@@ -1,0 +1,61 @@
+import pg from 'pg';
+
+const RECONNECT_DELAY_MS = 500;
+
+/**
+ * Keeps one connection listening on each channel that `handlers` maps to a function of the payload.
+ * Notifications are lost while it is disconnected, so `onConnect` has to catch up.
+ * Returns a function that stops it.
+ */
+export function startNotificationListener({ db, logger, handlers, onConnect, probeIntervalMs }) {
+  const { connectionString, connectionTimeoutMillis } = db.$client.options;
+  let client = null;
+  let timer;
+
+  function disconnect() {
+    clearTimeout(timer);
+    // Not awaited: a peer that has gone silent never acknowledges it.
+    client?.end();
+    client = null;
+  }
+
+  function connect() {
+    const connection = new pg.Client({
+      connectionString,
+      connectionTimeoutMillis,
+      query_timeout: probeIntervalMs,
+      fallback_application_name: 'hopword_listener',
+    });
+    client = connection;
+
+    function handleFailure(error) {
+      if (client !== connection) return;
+      logger.warn({ error }, 'The notification listener disconnected');
+      disconnect();
+      timer = setTimeout(connect, RECONNECT_DELAY_MS);
+    }
+
+    // A connection that only listens sends nothing, so it would not notice a dropped network path.
+    function scheduleProbe() {
+      if (client !== connection) return;
+      timer = setTimeout(
+        () => connection.query('select 1').then(scheduleProbe, handleFailure),
+        probeIntervalMs,
+      );
+    }
+
+    async function subscribe() {
+      await connection.connect();
+      for (const channel of Object.keys(handlers)) await connection.query(`listen ${channel}`);
+      scheduleProbe();
+      onConnect();
+    }
+
+    connection.on('error', handleFailure);
+    connection.on('notification', ({ channel, payload }) => handlers[channel](payload));
+    subscribe().catch(handleFailure);
+  }
+
+  connect();
+  return disconnect;
+}
