@@ -1,0 +1,14 @@
+// This import must precede every module that creates a schema.
+import './configureZod.js';
+import './global.css';
+import { createRoot } from 'react-dom/client';
+import { createBrowserRouter } from 'react-router';
+import { App } from './App.jsx';
+import { routes } from './routes.jsx';
+import { createBrowserClient } from './services/createBrowserClient.js';
+
+const client = createBrowserClient();
+const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL });
+
+client.start();
+createRoot(document.getElementById('root')).render(<App client={client} router={router} />);

@@ -1,0 +1,43 @@
+import { useAccess, useIsOffline } from '@hopword/client/react';
+import { canCreateLink } from '@hopword/core';
+import { useEffect, useRef, useState } from 'react';
+import { Outlet, useLocation, useNavigate } from 'react-router';
+import { Button } from '../components/index.js';
+import { useShortcut } from '../hooks/useShortcut.js';
+import { Dock } from './Dock.jsx';
+import styles from './Shell.module.css';
+import { ShortcutsDialog } from './ShortcutsDialog.jsx';
+import { Sidebar } from './Sidebar.jsx';
+
+export function Shell() {
+  const navigate = useNavigate();
+  const { pathname } = useLocation();
+  const access = useAccess();
+  const isOffline = useIsOffline();
+  const mainRef = useRef(null);
+  const [areShortcutsShown, setAreShortcutsShown] = useState(false);
+
+  useShortcut('?', () => setAreShortcutsShown(true));
+  useShortcut('n', canCreateLink(access) && !isOffline && (() => navigate('/create')));
+  useEffect(() => {
+    mainRef.current.scrollTo(0, 0);
+  }, [pathname]);
+
+  return (
+    <div className={styles.shell}>
+      <Button
+        variant="primary"
+        className={styles.skipButton}
+        onClick={() => mainRef.current.focus()}
+      >
+        Skip to content
+      </Button>
+      <Sidebar onShowShortcuts={() => setAreShortcutsShown(true)} />
+      <main ref={mainRef} tabIndex={-1} className={styles.main}>
+        <Outlet />
+      </main>
+      <Dock />
+      {areShortcutsShown && <ShortcutsDialog onClose={() => setAreShortcutsShown(false)} />}
+    </div>
+  );
+}

@@ -1,0 +1,68 @@
+import { useClient, useIsOffline, useSchemaForm, useSessionState } from '@hopword/client/react';
+import { loginSchema } from '@hopword/core';
+import { useLocation } from 'react-router';
+import {
+  Banner,
+  Button,
+  Form,
+  FormError,
+  LoadingState,
+  PasswordField,
+  StandalonePage,
+  SubmitButton,
+} from '../../../components/index.js';
+import { Alternatives, ConnectionBanner, EmailField, SsoButton } from './parts.jsx';
+
+export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange, children }) {
+  const { auth } = useClient();
+  const isOffline = useIsOffline();
+  const isExpired = useSessionState((state) => state.status === 'expired');
+  const ssoErrorMessage = useLocation().state?.ssoErrorMessage;
+  const form = useSchemaForm({
+    schema: loginSchema,
+    defaultValues: { email: initialEmail, password: '' },
+    onSubmit: auth.signIn,
+  });
+  const hasPasswordForm = options ? options.passwordsEnabled : isOffline;
+  const changeMode = (mode) => onStepChange({ mode, email: form.getValues('email') });
+
+  return (
+    <StandalonePage title="Sign in" description="Your team's links, one short word away.">
+      <ConnectionBanner />
+      {isExpired && <Banner>Your session expired. Sign in to pick up where you left off.</Banner>}
+      {ssoErrorMessage && <Banner tone="error">{ssoErrorMessage}</Banner>}
+      {children}
+      {!options && !isOffline && <LoadingState label="Contacting the server" />}
+      {hasPasswordForm && (
+        <Form form={form}>
+          <EmailField form={form} autoFocus={!initialEmail} />
+          <PasswordField
+            form={form}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            autoFocus={Boolean(initialEmail)}
+          />
+          <FormError form={form} />
+          <SubmitButton form={form}>Sign in</SubmitButton>
+        </Form>
+      )}
+      {options?.ssoEnabled && (
+        <SsoButton
+          hasPendingPage={hasPendingPage}
+          variant={hasPasswordForm ? 'secondary' : 'primary'}
+        />
+      )}
+      {hasPasswordForm && (
+        <Alternatives>
+          <Button variant="link" onClick={() => changeMode('registration')}>
+            Create an account
+          </Button>
+          <Button variant="link" onClick={() => changeMode('passwordReset')}>
+            Reset password
+          </Button>
+        </Alternatives>
+      )}
+    </StandalonePage>
+  );
+}

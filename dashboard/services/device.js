@@ -1,0 +1,11 @@
+import Bowser from 'bowser';
+
+/** `name` labels this browser in the list of signed-in devices. */
+export function describeDevice() {
+  const { browser, os, platform } = Bowser.parse(navigator.userAgent);
+  return {
+    name: [browser.name || 'Browser', os.name].filter(Boolean).join(' on '),
+    browserName: browser.name,
+    isMobile: platform.type === 'mobile' || platform.type === 'tablet',
+  };
+}
