@@ -8,6 +8,7 @@ import { createSecurityHeaders, disableCaching } from './middleware/securityHead
 import { createAccountRouter } from './routes/account.js';
 import { createDashboardRouter } from './routes/dashboard.js';
 import { createHealthRouter } from './routes/health.js';
+import { createImportExportRouter } from './routes/importExport.js';
 import { createMembershipsRouter } from './routes/memberships.js';
 import { createPasswordsRouter } from './routes/passwords.js';
 import { createSessionsRouter } from './routes/sessions.js';
@@ -48,6 +49,8 @@ export function createApp(dependencies) {
   app.use(compression());
   app.use(createDashboardRouter(DASHBOARD_DIRECTORY));
   app.use(disableCaching);
+  // An import reads its own body, whatever its Content-Type, under a larger limit.
+  app.use(createImportExportRouter(context));
   app.use(express.json({ limit: MAX_JSON_BYTES }));
 
   app.use(createHealthRouter(context));

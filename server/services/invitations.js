@@ -2,11 +2,15 @@ import { createValidationError } from '@hopword/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { memberships } from '../db/schema/index.js';
 import { NOW } from '../db/time.js';
+import { claimImportedLinks } from '../importing/pendingOwners.js';
 import { attemptDelivery, requireDelivery, waitForDelivery } from '../mail/delivery.js';
 import { renderInvitationEmail } from '../mail/templates.js';
 import { createNotFoundError, lockWorkspaceAsAdmin, requireAdmin } from './access.js';
 import { getMembership, lockMembership, saveMembership, selectMemberships } from './memberships.js';
 import { getUser, lockUser } from './users.js';
+
+// Below the one-minute timeout of the clients and of common reverse proxies.
+const BATCH_DELIVERY_TIMEOUT_MS = 40_000;
 
 /** Resolves to whether the email was sent, which `emailSentAt` then records. */
 async function deliverInvitation(context, { inviter, invitation }) {
@@ -30,7 +34,7 @@ function deliverInvitations(context, { inviter, invitations }) {
       context.logger.warn({ error, membershipId: invitation.id }, 'Invitation delivery failed');
     }),
   );
-  return waitForDelivery(Promise.all(deliveries));
+  return waitForDelivery(Promise.all(deliveries), BATCH_DELIVERY_TIMEOUT_MS);
 }
 
 /** Returns the ids of the new rows. An address that is pending or active gets none. */
@@ -101,6 +105,7 @@ export function acceptInvitation(db, caller, membershipId) {
     if (membership.email !== user.email) throw createNotFoundError();
     if (membership.status === 'pending') {
       await saveMembership(tx, membership, { status: 'active', userId: user.id });
+      await claimImportedLinks(tx, membership.workspaceId, user.id);
     }
     return getMembership(tx, membershipId);
   });

@@ -1,0 +1,43 @@
+const TEXT_FIELDS = [
+  'keyword',
+  'url',
+  'urlTemplate',
+  'title',
+  'description',
+  'owner',
+  'createdAt',
+  'updatedAt',
+  'useCount',
+  'pinned',
+  'locked',
+  'private',
+  'unlisted',
+];
+
+const isScalar = (value) => value === null || typeof value !== 'object';
+const convertToText = (value) => (isScalar(value) ? String(value ?? '').trim() : '');
+
+/**
+ * Builds the common row that every source maps onto: unvalidated text for each of `TEXT_FIELDS`,
+ * and an array of it for `tags`.
+ */
+export function createSourceRow(rowNumber, fields) {
+  const tags = fields.tags ?? [];
+  const row = { rowNumber, tags: tags.map(convertToText).filter(Boolean) };
+  for (const field of TEXT_FIELDS) {
+    row[field] = convertToText(fields[field]);
+    if (!isScalar(fields[field])) row.syntaxError = `The value of ${field} is not text`;
+  }
+  if (!tags.every(isScalar)) row.syntaxError = 'One of the tags is not text';
+  return row;
+}
+
+/** A row whose fields cannot be told apart. `originalText` goes into the file of rejected rows. */
+export function createMalformedRow(rowNumber, { keyword, originalText, syntaxError }) {
+  return { ...createSourceRow(rowNumber, { keyword }), originalText, syntaxError };
+}
+
+/** Maps a `visibility` value, such as Slash's `PRIVATE`, onto the common row's flags. */
+export function isRestrictedVisibility(visibility) {
+  return /^(?:private|unlisted)$/i.test(convertToText(visibility));
+}
