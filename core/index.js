@@ -17,6 +17,8 @@ export * from './search/highlight.js';
 export * from './search/searchIndex.js';
 export * from './search/searchLibrary.js';
 export * from './search/typos.js';
+export * from './sharedText.js';
+export * from './suggestedLinks.js';
 export * from './tags.js';
 export * from './text.js';
 export * from './theme.js';
