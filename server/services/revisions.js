@@ -2,7 +2,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { prepareQuery } from '../db/prepareQuery.js';
-import { links, revisionTokens, workspaces } from '../db/schema/index.js';
+import { links, memberships, revisionTokens, workspaces } from '../db/schema/index.js';
 
 /** The NOTIFY channel whose payload is `<workspaceId>:<revision>`. */
 export const REVISION_CHANNEL = 'revision_advanced';
@@ -86,13 +86,23 @@ export async function restampLinks(tx, condition) {
  * to change. Call it before updating or deleting the user's row, which visits lock after links.
  */
 export async function restampCreatorLinks(tx, userId) {
+  // Locking every workspace of the user also covers a first link that is being created in one.
+  const workspaceIds = tx
+    .select({ id: memberships.workspaceId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  await tx
+    .select({ id: workspaces.id })
+    .from(workspaces)
+    .where(inArray(workspaces.id, workspaceIds))
+    .orderBy(workspaces.id)
+    .for('no key update');
+
   const isCreator = eq(links.creatorId, userId);
   const rows = await tx
     .selectDistinct({ workspaceId: links.workspaceId })
     .from(links)
-    .where(isCreator)
-    .orderBy(links.workspaceId);
-  const workspaceIds = rows.map(({ workspaceId }) => workspaceId);
-  for (const workspaceId of workspaceIds) await advanceRevision(tx, workspaceId);
-  await restampLinks(tx, and(isCreator, inArray(links.workspaceId, workspaceIds)));
+    .where(isCreator);
+  for (const { workspaceId } of rows) await advanceRevision(tx, workspaceId);
+  await restampLinks(tx, isCreator);
 }
