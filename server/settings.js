@@ -1,8 +1,8 @@
-import { emailField } from '@hopword/core';
 import express from 'express';
 import * as z from 'zod';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const MAILBOX = /^(?:[^\s<>@]+@[^\s<>@]+|.*<[^\s<>@]+@[^\s<>@]+>)$/;
 const OIDC_NAMES = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'];
 const SECRET_NAMES = ['DATABASE_URL', 'SMTP_URL', 'OIDC_CLIENT_SECRET'];
 
@@ -12,10 +12,6 @@ function isOrigin(text) {
   if (!URL.canParse(text)) return false;
   const { protocol, href, origin } = new URL(text);
   return /^https?:$/.test(protocol) && href === `${origin}/`;
-}
-
-function isMailbox(text) {
-  return emailField.safeParse(/<(.+)>$/.exec(text)?.[1] ?? text).success;
 }
 
 function isTrustProxyValue(value) {
@@ -48,7 +44,7 @@ const environmentSchema = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./ })
     .describe('a URL such as smtp://127.0.0.1:2525'),
-  MAIL_FROM: z.string().refine(isMailbox).describe('an address such as Hopword <go@example.test>'),
+  MAIL_FROM: z.string().regex(MAILBOX).describe('an address such as Hopword <go@example.test>'),
   SIGNUP_DOMAINS: z
     .string()
     .toLowerCase()

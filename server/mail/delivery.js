@@ -1,7 +1,7 @@
 import { AppError } from '@hopword/core';
 
 // Below the clients' request timeout, so that they learn of a slow mail server.
-const DELIVERY_WAIT_MS = 7_000;
+const DELIVERY_TIMEOUT_MS = 7_000;
 
 /** Resolves to whether the mail server accepted `message`. */
 export async function attemptDelivery({ mailer, logger }, message) {
@@ -15,10 +15,10 @@ export async function attemptDelivery({ mailer, logger }, message) {
 }
 
 /** Resolves as `delivery` does, or to undefined after a timeout, while the delivery continues. */
-export function waitForDelivery(delivery) {
+export function waitForDelivery(delivery, timeoutMs = DELIVERY_TIMEOUT_MS) {
   let timer;
   const timeout = new Promise((resolve) => {
-    timer = setTimeout(resolve, DELIVERY_WAIT_MS);
+    timer = setTimeout(resolve, timeoutMs);
   });
   return Promise.race([delivery, timeout]).finally(() => clearTimeout(timer));
 }

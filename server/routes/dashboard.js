@@ -9,9 +9,8 @@ const NOT_BUILT_MESSAGE =
 /** Serves the single-page app that was built into `buildDirectory`. */
 export function createDashboardRouter(buildDirectory) {
   const router = Router();
-  const fileOptions = { index: false, redirect: false };
   // Vite puts a content hash in the name of each file under assets/.
-  const assetOptions = { ...fileOptions, immutable: true, maxAge: '1y' };
+  const assetOptions = { index: false, immutable: true, maxAge: '1y' };
 
   router.get('/', (_request, response) => response.redirect('/app/'));
 
@@ -20,7 +19,7 @@ export function createDashboardRouter(buildDirectory) {
     express.static(path.join(buildDirectory, 'assets'), assetOptions),
     rejectUnknownRoute,
   );
-  router.use('/app', express.static(buildDirectory, fileOptions));
+  router.use('/app', express.static(buildDirectory, { index: false }));
 
   router.get('/app{/*page}', async (_request, response) => {
     response.set('Cache-Control', 'no-cache');

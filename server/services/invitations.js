@@ -105,7 +105,7 @@ export function acceptInvitation(db, caller, membershipId) {
     if (membership.email !== user.email) throw createNotFoundError();
     if (membership.status === 'pending') {
       await saveMembership(tx, membership, { status: 'active', userId: user.id });
-      await claimImportedLinks(tx, membership.workspaceId, user.id);
+      await claimImportedLinks(tx, membership.workspaceId, user);
     }
     return getMembership(tx, membershipId);
   });

@@ -190,9 +190,7 @@ describe('a batch of invitations', () => {
     const { body } = await inviteMembers(emails);
 
     expect(body.memberships).toHaveLength(100);
-    await expect
-      .poll(() => emails.map((email) => listEmails(server, email).length))
-      .toEqual(Array(100).fill(1));
+    expect(emails.map((email) => listEmails(server, email).length)).toEqual(Array(100).fill(1));
   });
 
   it('skips members and invited addresses, and merges repeats', async () => {
