@@ -38,7 +38,8 @@ export function inferNotation(rows, dateOrder) {
 }
 
 function parseOptional(text, parseValue, option) {
-  return ABSENT_VALUE.test(text) ? null : parseValue(text, option);
+  // NFKC turns full-width digits into ASCII ones.
+  return ABSENT_VALUE.test(text) ? null : parseValue(text.normalize('NFKC'), option);
 }
 
 function isFlagSet(row, field) {

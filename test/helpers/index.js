@@ -2,6 +2,7 @@ export * from './database.js';
 export * from './databaseProxy.js';
 export * from './eventSocket.js';
 export * from './fixtures.js';
+export * from './importing.js';
 export * from './library.js';
 export * from './mail.js';
 export * from './network.js';

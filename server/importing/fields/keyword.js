@@ -7,9 +7,13 @@ const PARAMETER_SEGMENT = /^(?:%s|\{[*1-9]\})$/i;
  * segments, as in `pr/%s/%s`, and `originalKeyword` is the file's spelling of `keyword`.
  */
 export function convertKeyword(text) {
-  const segments = stripGoPrefix(text.replace(/^\/+/, '')).split('/').filter(Boolean);
+  const path = text
+    .split('/')
+    .map((segment) => segment.trim())
+    .join('/');
+  const segments = stripGoPrefix(path.replace(/^\/+/, '')).split('/').filter(Boolean);
   const keywordLength = segments.findLastIndex((segment) => !PARAMETER_SEGMENT.test(segment)) + 1;
-  const originalKeyword = segments.slice(0, keywordLength).join('/').trim();
+  const originalKeyword = segments.slice(0, keywordLength).join('/');
   return {
     keyword: normalizeKeyword(originalKeyword).replace(/[.\s]/g, '-'),
     originalKeyword,

@@ -32,6 +32,11 @@ function mapRecord(record, rowNumber, header) {
   return createSourceRow(rowNumber, fields);
 }
 
+/** Text in a column that is not imported, such as a note beside the table, does not count. */
+function isEmptyRow({ cells }, header) {
+  return [...header.columnIndexes.values()].every((index) => isBlank(cells[index] ?? ''));
+}
+
 function isRepeatedHeader({ cells }, header) {
   return header.cells.every((name, columnIndex) => name.trim() === cells[columnIndex]?.trim());
 }
@@ -55,7 +60,7 @@ export function readCsv(fileText) {
   readCsvRecords(text, header.delimiter, (record) => {
     rowNumber += 1;
     if (rowNumber <= header.rowNumber) return;
-    if (record.cells.every(isBlank) || isRepeatedHeader(record, header)) return;
+    if (isEmptyRow(record, header) || isRepeatedHeader(record, header)) return;
     rows.push(mapRecord(record, rowNumber, header));
     assertWithinLinkLimit(rows.length);
   });

@@ -41,8 +41,7 @@ function listRecords(document) {
   return candidates.find(Array.isArray) ?? [document];
 }
 
-function findMapping(records) {
-  const objects = listObjects(records);
+function findMapping(objects) {
   for (const record of objects) {
     const mapping = JSON_MAPPINGS.find(({ identifyingFields }) =>
       identifyingFields.every((field) => field in record),
@@ -57,9 +56,10 @@ function findMapping(records) {
 
 function mapRecords(records) {
   if (records.length === 0) return [];
-  const { mapRecord } = findMapping(records);
+  const { mapRecord, getContext } = findMapping(listObjects(records));
+  const context = getContext?.(listObjects(records));
   return records.map((record, index) => {
-    if (isObject(record)) return createSourceRow(index + 1, mapRecord(record));
+    if (isObject(record)) return createSourceRow(index + 1, mapRecord(record, context));
     return createMalformedRow(index + 1, {
       originalText: typeof record === 'string' ? record.trim() : '',
       syntaxError: 'This record is not a valid JSON object',

@@ -22,11 +22,23 @@ function mapGolinkRecord(record) {
   };
 }
 
-function mapTrottoRecord(record) {
-  const { namespace, shortpath } = record;
+const getNamespace = ({ namespace }) => (isString(namespace) && namespace.trim()) || 'go';
+
+/** An organization can rename Trotto's `go`; its most used namespace then stands for it. */
+function findDefaultNamespace(records) {
+  const counts = new Map();
+  for (const namespace of records.map(getNamespace)) {
+    counts.set(namespace, (counts.get(namespace) ?? 0) + 1);
+  }
+  return counts.has('go') ? 'go' : [...counts].sort((first, second) => second[1] - first[1])[0][0];
+}
+
+function mapTrottoRecord(record, defaultNamespace) {
+  const { shortpath } = record;
+  const namespace = getNamespace(record);
+  const hasPrefix = namespace !== defaultNamespace && isString(shortpath);
   return {
-    // The default namespace is `go`, which every keyword loses; any other becomes a first segment.
-    keyword: isString(namespace) && isString(shortpath) ? `${namespace}/${shortpath}` : shortpath,
+    keyword: hasPrefix ? `${namespace}/${shortpath}` : shortpath,
     url: record.destination_url,
     owner: record.owner,
     createdAt: record.created,
@@ -75,10 +87,17 @@ function mapHopwordRecord(record) {
   };
 }
 
-/** A record belongs to the first mapping whose `identifyingFields` it has. */
+/**
+ * A record belongs to the first mapping whose `identifyingFields` it has. The result of
+ * `getContext(records)` is the second argument of `mapRecord`.
+ */
 export const JSON_MAPPINGS = [
   { identifyingFields: ['Short', 'Long'], mapRecord: mapGolinkRecord },
-  { identifyingFields: ['shortpath', 'destination_url'], mapRecord: mapTrottoRecord },
+  {
+    identifyingFields: ['shortpath', 'destination_url'],
+    mapRecord: mapTrottoRecord,
+    getContext: findDefaultNamespace,
+  },
   { identifyingFields: ['keyword', 'url'], mapRecord: mapHopwordRecord },
   { identifyingFields: ['name', 'link'], mapRecord: mapSlashRecord },
   { identifyingFields: ['name', 'url'], mapRecord: mapGoLinksIoRecord },
