@@ -6,3 +6,4 @@ export * from './useInvitationForm.js';
 export * from './useLinkForm.js';
 export * from './useSchemaForm.js';
 export * from './useTagSelection.js';
+export * from './useTrash.js';

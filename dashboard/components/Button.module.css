@@ -58,6 +58,10 @@
     background: var(--divider);
     color: var(--primary-text);
   }
+
+  &[aria-pressed='true'] {
+    color: var(--accent-text);
+  }
 }
 
 .link {

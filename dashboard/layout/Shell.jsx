@@ -1,8 +1,7 @@
-import { useAccess, useIsOffline } from '@hopword/client/react';
-import { canCreateLink } from '@hopword/core';
 import { useEffect, useRef, useState } from 'react';
 import { Outlet, useLocation, useNavigate } from 'react-router';
 import { Button } from '../components/index.js';
+import { useCanCreateNow } from '../hooks/useCanCreateNow.js';
 import { useShortcut } from '../hooks/useShortcut.js';
 import { Dock } from './Dock.jsx';
 import styles from './Shell.module.css';
@@ -12,13 +11,12 @@ import { Sidebar } from './Sidebar.jsx';
 export function Shell() {
   const navigate = useNavigate();
   const { pathname } = useLocation();
-  const access = useAccess();
-  const isOffline = useIsOffline();
+  const canCreate = useCanCreateNow();
   const mainRef = useRef(null);
   const [areShortcutsShown, setAreShortcutsShown] = useState(false);
 
   useShortcut('?', () => setAreShortcutsShown(true));
-  useShortcut('n', canCreateLink(access) && !isOffline && (() => navigate('/create')));
+  useShortcut('n', canCreate && (() => navigate('/create')));
   useEffect(() => {
     mainRef.current.scrollTo(0, 0);
   }, [pathname]);

@@ -1,4 +1,4 @@
-import { useAccess, useAccountState, useSessionState, useWorkspace } from '@hopword/client/react';
+import { useAccess, useAccountState, useSessionState } from '@hopword/client/react';
 import { isAdmin } from '@hopword/core';
 import { mdiShieldLockOutline } from '@mdi/js';
 import { Activity } from 'react';
@@ -29,13 +29,6 @@ export function RequireSession() {
       </Activity>
     </>
   );
-}
-
-export function RequireWorkspace() {
-  const location = useLocation();
-  const workspace = useWorkspace();
-  if (!workspace) return <Navigate to={addNextParameter('/workspaces', location)} replace />;
-  return <Outlet key={workspace.id} />;
 }
 
 export function RequireAdmin() {

@@ -5,7 +5,6 @@ export function describeDevice() {
   const { browser, os, platform } = Bowser.parse(navigator.userAgent);
   return {
     name: [browser.name || 'Browser', os.name].filter(Boolean).join(' on '),
-    browserName: browser.name,
     isMobile: platform.type === 'mobile' || platform.type === 'tablet',
   };
 }

@@ -32,6 +32,7 @@ export function getCreatePath(keyword) {
   return buildPath('/create', { keyword });
 }
 
-export function getEditPath(link) {
-  return `/links/${link.id}/edit`;
+/** `librarySearch` is the query string of the library view that the form returns to. */
+export function getEditPath(link, librarySearch) {
+  return `/links/${link.id}/edit${librarySearch}`;
 }

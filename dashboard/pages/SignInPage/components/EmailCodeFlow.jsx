@@ -15,7 +15,14 @@ import {
   SubmitButton,
   TextField,
 } from '../../../components/index.js';
-import { Alternatives, CodeField, ConnectionBanner, EmailField, SsoButton } from './parts.jsx';
+import {
+  Alternatives,
+  CodeField,
+  ConnectionBanner,
+  EmailField,
+  SsoButton,
+  SsoErrorBanner,
+} from './parts.jsx';
 
 function getFlow(mode, auth) {
   if (mode === 'registration') {
@@ -125,6 +132,7 @@ export function EmailCodeFlow({
       description="We'll email you a code to confirm that it's you."
     >
       <ConnectionBanner />
+      <SsoErrorBanner />
       {children}
       <Form form={form}>
         <EmailField form={form} autoFocus />

@@ -1,6 +1,5 @@
 import { useClient, useIsOffline, useSchemaForm, useSessionState } from '@hopword/client/react';
 import { loginSchema } from '@hopword/core';
-import { useLocation } from 'react-router';
 import {
   Banner,
   Button,
@@ -11,13 +10,12 @@ import {
   StandalonePage,
   SubmitButton,
 } from '../../../components/index.js';
-import { Alternatives, ConnectionBanner, EmailField, SsoButton } from './parts.jsx';
+import { Alternatives, ConnectionBanner, EmailField, SsoButton, SsoErrorBanner } from './parts.jsx';
 
 export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange, children }) {
   const { auth } = useClient();
   const isOffline = useIsOffline();
   const isExpired = useSessionState((state) => state.status === 'expired');
-  const ssoErrorMessage = useLocation().state?.ssoErrorMessage;
   const form = useSchemaForm({
     schema: loginSchema,
     defaultValues: { email: initialEmail, password: '' },
@@ -30,7 +28,7 @@ export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange
     <StandalonePage title="Sign in" description="Your team's links, one short word away.">
       <ConnectionBanner />
       {isExpired && <Banner>Your session expired. Sign in to pick up where you left off.</Banner>}
-      {ssoErrorMessage && <Banner tone="error">{ssoErrorMessage}</Banner>}
+      <SsoErrorBanner />
       {children}
       {!options && !isOffline && <LoadingState label="Contacting the server" />}
       {hasPasswordForm && (

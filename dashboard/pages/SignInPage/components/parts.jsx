@@ -15,6 +15,12 @@ export function ConnectionBanner() {
   );
 }
 
+/** Why single sign-on returned to this page without a session. */
+export function SsoErrorBanner() {
+  const message = useLocation().state?.ssoErrorMessage;
+  return message && <Banner tone="error">{message}</Banner>;
+}
+
 export function EmailField(props) {
   return (
     <TextField

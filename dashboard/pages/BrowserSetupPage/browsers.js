@@ -1,0 +1,63 @@
+const CONNECT_STEP =
+  "Open the extension's options, enter the server address below, and approve it.";
+
+/** For each browser, the steps that install the extension and that add the search engine, where it can. */
+export const BROWSERS = [
+  {
+    id: 'chrome',
+    label: 'Chrome',
+    extensionSteps: [
+      'Get the Chrome extension from whoever runs this server, and unzip it.',
+      'Open chrome://extensions, turn on Developer mode, and choose Load unpacked.',
+      CONNECT_STEP,
+    ],
+    searchSteps: [
+      'Open chrome://settings/searchEngines, and under Site search choose Add.',
+      'Name it Hopword, set the shortcut to go, and paste the address below.',
+      'In the address bar, type go, a space and a keyword.',
+    ],
+  },
+  {
+    id: 'edge',
+    label: 'Edge',
+    extensionSteps: [
+      'Get the Chrome extension, which Edge also runs, from whoever runs this server, and unzip it.',
+      'Open edge://extensions, turn on Developer mode, and choose Load unpacked.',
+      CONNECT_STEP,
+    ],
+    searchSteps: [
+      'Open edge://settings/searchEngines, and add a search engine.',
+      'Name it Hopword, set the shortcut to go, and paste the address below.',
+      'In the address bar, type go, a space and a keyword.',
+    ],
+  },
+  {
+    id: 'firefox',
+    label: 'Firefox',
+    extensionSteps: [
+      'Get the signed Firefox extension from whoever runs this server.',
+      'Open about:addons, and from the gear menu choose Install Add-on From File.',
+      CONNECT_STEP,
+    ],
+    searchSteps: [
+      'Open Settings, then Search, and under Search Shortcuts choose Add.',
+      'Name it Hopword, set the keyword to go, and paste the address below.',
+      'In the address bar, type go, a space and a keyword.',
+    ],
+  },
+  {
+    id: 'safari',
+    label: 'Safari',
+    note: 'The extension is for iPhone and iPad. On a Mac, use the network name or the full address below.',
+    extensionSteps: [
+      'Install the Hopword app, and sign in with the server address below.',
+      'In the Settings app, open Apps, Safari, then Extensions, and turn on Hopword.',
+      'Allow it on all websites, so that it sees what you type in the address bar.',
+    ],
+  },
+  {
+    id: 'android',
+    label: 'Android',
+    note: 'Chrome on Android has no extensions. Firefox for Android runs the Firefox extension.',
+  },
+];

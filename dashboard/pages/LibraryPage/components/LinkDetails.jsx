@@ -1,0 +1,159 @@
+import { useAccess, useLinkActions, useLinkDetails } from '@hopword/client/react';
+import { formatDate, formatRelativeTime, formatUrl, getLinkPermissions } from '@hopword/core';
+import {
+  mdiContentCopy,
+  mdiLinkVariant,
+  mdiLock,
+  mdiLockOpenVariantOutline,
+  mdiLockOutline,
+  mdiOpenInNew,
+  mdiPencilOutline,
+  mdiPin,
+  mdiPinOffOutline,
+  mdiPinOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
+import { useLocation } from 'react-router';
+import { Button, Chip, ChipRow, IconButton, Keyword, LinkTile } from '../../../components/index.js';
+import { useLinkOpener } from '../../../hooks/useLinkOpener.js';
+import { getEditPath, getLibraryPath } from '../../../utils/paths.js';
+import styles from './LinkDetails.module.css';
+
+function describeAlias({ status, destination, keyword }) {
+  if (status === 'found') return formatUrl(destination);
+  return status === 'unknown' ? `go/${keyword}, which doesn't exist yet` : 'A loop of go links';
+}
+
+function LinkFacts({ link, aliasResolution }) {
+  const facts = [
+    ['URL', formatUrl(link.url)],
+    ['Leads to', aliasResolution && describeAlias(aliasResolution)],
+    ['Template', link.urlTemplate && formatUrl(link.urlTemplate)],
+    ['Creator', link.creatorName ?? 'Former member'],
+    ['Created', formatDate(link.createdAt)],
+    ['Updated', formatRelativeTime(link.updatedAt)],
+    ['Uses', link.useCount.toLocaleString()],
+  ].filter(([, value]) => value);
+  return (
+    <dl className={styles.facts}>
+      {facts.map(([label, value]) => (
+        <div key={label}>
+          <dt>{label}</dt>
+          <dd>{value}</dd>
+        </div>
+      ))}
+    </dl>
+  );
+}
+
+function ManagementButtons({ link, onDeleted }) {
+  const { canEdit, canPin, canLock, canDelete } = getLinkPermissions({ ...useAccess(), link });
+  const actions = useLinkActions();
+  const { search } = useLocation();
+
+  function deleteLink() {
+    actions.deleteLink(link);
+    onDeleted();
+  }
+
+  return (
+    <div className={styles.management}>
+      {canEdit && (
+        <Button
+          icon={mdiPencilOutline}
+          to={getEditPath(link, search)}
+          title="Edit (E)"
+          requiresConnection
+        >
+          Edit
+        </Button>
+      )}
+      {canPin && (
+        <Button
+          icon={link.pinned ? mdiPinOffOutline : mdiPinOutline}
+          title="Pinned links come first for everyone (P)"
+          requiresConnection
+          onClick={() => actions.togglePinned(link)}
+        >
+          {link.pinned ? 'Unpin' : 'Pin'}
+        </Button>
+      )}
+      {canLock && (
+        <Button
+          icon={link.locked ? mdiLockOpenVariantOutline : mdiLockOutline}
+          title="Only admins can change a locked link (L)"
+          requiresConnection
+          onClick={() => actions.toggleLocked(link)}
+        >
+          {link.locked ? 'Unlock' : 'Lock'}
+        </Button>
+      )}
+      {canDelete && (
+        <Button
+          variant="danger"
+          icon={mdiTrashCanOutline}
+          title="Move to Trash (Delete)"
+          requiresConnection
+          onClick={deleteLink}
+        >
+          Delete
+        </Button>
+      )}
+    </div>
+  );
+}
+
+export function LinkDetails({ link, onDeleted }) {
+  const { aliasResolution, tags } = useLinkDetails(link);
+  const { getAnchorProps, copyAddress, copyKeyword } = useLinkOpener();
+  return (
+    <>
+      <LinkTile link={link} size={52} />
+      <header className={styles.header}>
+        <div className={styles.keywordRow}>
+          <h2>
+            <Keyword keyword={link.keyword} />
+          </h2>
+          <IconButton
+            label={`Copy go/${link.keyword}`}
+            icon={mdiContentCopy}
+            onClick={() => copyKeyword(link)}
+          />
+        </div>
+        <p className={styles.title}>{link.title}</p>
+        {link.description && <p className={styles.description}>{link.description}</p>}
+      </header>
+      <ChipRow>
+        {link.pinned && (
+          <Chip icon={mdiPin} isSelected>
+            Pinned
+          </Chip>
+        )}
+        {link.locked && (
+          <Chip icon={mdiLock} isSelected>
+            Locked
+          </Chip>
+        )}
+        {tags.map(({ id, name }) => (
+          <Chip key={id} to={getLibraryPath({ tagId: id })}>
+            {name}
+          </Chip>
+        ))}
+      </ChipRow>
+      <div className={styles.mainActions}>
+        <Button variant="primary" icon={mdiOpenInNew} {...getAnchorProps(link.keyword)}>
+          Open
+        </Button>
+        <Button
+          icon={mdiLinkVariant}
+          title="An address that opens in any browser (C)"
+          onClick={() => copyAddress(link)}
+        >
+          Copy address
+        </Button>
+      </div>
+      <ManagementButtons link={link} onDeleted={onDeleted} />
+      <LinkFacts link={link} aliasResolution={aliasResolution} />
+    </>
+  );
+}

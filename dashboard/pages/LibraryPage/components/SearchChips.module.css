@@ -1,0 +1,5 @@
+/* A constant height keeps the list still while the chips change. */
+.row {
+  height: 46px;
+  overflow-y: hidden;
+}

@@ -1,0 +1,34 @@
+import { useFilteredLinks, useSearch } from '@hopword/client/react';
+import { filterLinksByTag, stripGoPrefix } from '@hopword/core';
+import { useMemo } from 'react';
+
+/**
+ * The `links` that a view lists: its filter or tag, narrowed by its query. `search` is the result
+ * for the whole library, of which `hiddenMatchCount` links are outside the filter or tag.
+ */
+export function useLibraryResults({ filterId, tagId, query }) {
+  const filteredLinks = useFilteredLinks(filterId);
+  const search = useSearch(query);
+  const typedGoPath = stripGoPrefix(query);
+  const isSearching = typedGoPath !== '';
+
+  const scopeLinks = useMemo(
+    () => (tagId ? filterLinksByTag(filteredLinks, tagId) : filteredLinks),
+    [filteredLinks, tagId],
+  );
+  const isScopedSearch = isSearching && filterId !== 'all';
+  const scope = useMemo(() => isScopedSearch && new Set(scopeLinks), [isScopedSearch, scopeLinks]);
+  const matchingLinks = useMemo(
+    () => (scope ? search.links.filter((link) => scope.has(link)) : search.links),
+    [scope, search],
+  );
+
+  return {
+    search,
+    isSearching,
+    links: isSearching ? matchingLinks : scopeLinks,
+    hiddenMatchCount: search.links.length - matchingLinks.length,
+    /** The link that the query resolves to opens with the rest of the query, as in `jira/OPS-12`. */
+    getGoPath: (link) => (link.id === search.resolution?.link.id ? typedGoPath : link.keyword),
+  };
+}

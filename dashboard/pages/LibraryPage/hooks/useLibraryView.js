@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useLocation, useNavigate, useNavigationType } from 'react-router';
+import { getLibraryPath, parseLibraryView } from '../../../utils/paths.js';
+
+// Browsers throttle history updates, so the URL is not rewritten for each keystroke.
+const URL_UPDATE_DELAY_MS = 300;
+
+/** The `{ filterId, tagId, query, linkId }` in the URL. The URL's query trails the typed one. */
+export function useLibraryView() {
+  const navigate = useNavigate();
+  const { key, search } = useLocation();
+  const navigationType = useNavigationType();
+  const urlView = parseLibraryView(search);
+  const [query, setQuery] = useState(urlView.query);
+  const [previousKey, setPreviousKey] = useState(key);
+
+  if (key !== previousKey) {
+    setPreviousKey(key);
+    if (navigationType !== 'REPLACE') setQuery(urlView.query);
+  }
+
+  const view = { ...urlView, query };
+  const pendingPath = query === urlView.query ? null : getLibraryPath(view);
+  useEffect(() => {
+    if (!pendingPath) return undefined;
+    const timer = setTimeout(navigate, URL_UPDATE_DELAY_MS, pendingPath, { replace: true });
+    return () => clearTimeout(timer);
+  }, [navigate, pendingPath]);
+
+  /** Opens a link's details, or with null closes them. Only opening them adds a history entry. */
+  function showDetails(linkId) {
+    const isOpening = Boolean(linkId) && !view.linkId;
+    return navigate(getLibraryPath({ ...view, linkId }), { replace: !isOpening, flushSync: true });
+  }
+
+  return { view, setQuery, showDetails };
+}

@@ -1,0 +1,24 @@
+.swatches {
+  display: flex;
+  flex-wrap: wrap;
+  margin-top: 6px;
+}
+
+.swatch {
+  width: 44px;
+  height: 44px;
+  padding: 5px;
+  appearance: none;
+  border: 2px solid transparent;
+  border-radius: 50%;
+  background: currentColor content-box;
+  cursor: pointer;
+
+  &:checked {
+    border-color: var(--primary-text);
+  }
+
+  &:active {
+    opacity: 0.6;
+  }
+}

@@ -1,0 +1,3 @@
+.deleteButton {
+  margin-right: auto;
+}
