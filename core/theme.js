@@ -72,7 +72,11 @@ export function getThemeColors(colorScheme, accentId) {
     dockBackground: applyOpacity('#141414', 0.85),
     dockBorder: applyOpacity('#FFFFFF', 0.12),
     dockIcon: '#E0E0E0',
+    switchThumb: '#FFFFFF',
+    switchTrack: isDark ? '#636363' : '#8A8A8A',
+    faviconBackground: '#FFFFFF',
     scrim: applyOpacity('#000000', 0.5),
+    shadow: applyOpacity('#000000', 0.2),
   };
 }
 

@@ -13,7 +13,7 @@ export function createAccountStore({ user = null, workspaces = [], invitations =
  * Everything that belongs to one signed-in user. Each account has its own API instance and store,
  * so work that outlives `close()` can neither use nor alter the next user's.
  */
-export function createAccount({ api, profile, context }) {
+export function createAccount({ api, profile, context, onUserChanged }) {
   const store = createAccountStore(profile);
   const visitQueue = createVisitQueue({ api, storage: context.storage, userId: profile.user.id });
   const workspaces = createWorkspaces({ store, api, visitQueue, context });
@@ -32,7 +32,9 @@ export function createAccount({ api, profile, context }) {
 
   async function refreshProfile() {
     const [user] = await Promise.all([api.getProfile(), workspaces.refreshWorkspaces()]);
-    store.setState({ user });
+    // Another browser tab can replace the session cookie.
+    if (user.id === profile.user.id) store.setState({ user });
+    else await onUserChanged(user);
   }
 
   return {

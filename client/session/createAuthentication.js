@@ -62,6 +62,9 @@ export function createAuthentication({ session, sessionType, deviceName }) {
       return response.user ? null : response;
     },
 
+    /** Follows another browser tab, which shares the cookie. `user` is null after its sign-out. */
+    followSession: (user) => (user ? beginSession({ user }) : clearAccount()),
+
     async deleteAccount() {
       await store.getState().account.api.deleteAccount();
       await clearAccount();

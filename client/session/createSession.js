@@ -38,7 +38,8 @@ export function createSession({ defaultServerUrl, httpAdapter, tokenStorage, ...
         if (isCurrent()) store.setState({ status: 'expired' });
       },
     });
-    const account = createAccount({ api, profile, context });
+    const onUserChanged = (user) => isCurrent() && beginSession({ user });
+    const account = createAccount({ api, profile, context, onUserChanged });
     return account;
   }
 
