@@ -73,6 +73,9 @@ module.exports = {
     appleTeamId,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Hopword connects to your team's server on this network.",
+    },
     entitlements: {
       'com.apple.security.application-groups': [appGroup],
       // The first group is the default one, so the extensions cannot read the app's own tokens.
@@ -100,6 +103,7 @@ module.exports = {
     ['expo-splash-screen', splashScreen],
     ['expo-share-intent', { disableIOS: true, androidIntentFilters: ['text/plain'] }],
     ['react-native-android-widget', androidWidgets],
+    './plugins/withPrivateWidgetImages',
     ['./plugins/withAsyncStorageSize', { sizeMb: ASYNC_STORAGE_SIZE_MB }],
     '@bacons/apple-targets',
   ],
