@@ -1,0 +1,40 @@
+import { useStyles } from '../context/ThemeContext';
+import { useDockInset } from '../navigation/dockLayout';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const DIAMETER = 56;
+const RIGHT_MARGIN = 18;
+const DOCK_GAP = 20;
+
+/** The height above the dock that a list must scroll clear of. */
+export const FLOATING_BUTTON_INSET = DIAMETER + DOCK_GAP;
+
+export function FloatingButton({ label, onPress }) {
+  const styles = useStyles(createStyles);
+  const bottom = useDockInset() + DOCK_GAP;
+  return (
+    <Touchable
+      aria-label={label}
+      requiresConnection
+      onPress={onPress}
+      style={[styles.button, { bottom }]}
+    >
+      <Icon name="plus" size="xl" color="buttonText" />
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  button: {
+    position: 'absolute',
+    right: RIGHT_MARGIN,
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.buttonBackground,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+});

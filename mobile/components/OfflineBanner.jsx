@@ -1,0 +1,21 @@
+import { useIsOffline } from '@hopword/client/react';
+import { useStyles } from '../context/ThemeContext';
+import { Banner } from './Banner';
+
+export function OfflineBanner({ message = "You're offline. Saved links still open.", style }) {
+  const styles = useStyles(createStyles);
+  const isOffline = useIsOffline();
+  if (!isOffline) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      message={message}
+      style={style ?? styles.banner}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

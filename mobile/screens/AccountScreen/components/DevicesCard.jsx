@@ -1,0 +1,78 @@
+import { getErrorMessage } from '@hopword/client';
+import { useSessions } from '@hopword/client/react';
+import { formatRelativeTime } from '@hopword/core';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { LoadingState } from '../../../components/LoadingState';
+import { RowText } from '../../../components/RowText';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { useStyles } from '../../../context/ThemeContext';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+
+const SESSION_TYPES = {
+  token: { icon: 'cellphone', defaultName: 'App' },
+  cookie: { icon: 'monitor', defaultName: 'Browser' },
+  extension: { icon: 'puzzle-outline', defaultName: 'Extension' },
+};
+
+function DeviceRow({ session, onRevoke }) {
+  const styles = useStyles(createStyles);
+  const runConfirmedAction = useConfirmedAction();
+  const { icon, defaultName } = SESSION_TYPES[session.type];
+  const name = session.deviceName ?? defaultName;
+  const confirmation = {
+    title: `Sign out ${name}?`,
+    message: 'It loses access at once.',
+    confirmLabel: 'Revoke',
+  };
+
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color="secondaryText" />
+      <RowText
+        label={name}
+        caption={
+          session.isCurrent ? 'This device' : `Last used: ${formatRelativeTime(session.lastUsedAt)}`
+        }
+        numberOfLines={2}
+      />
+      {!session.isCurrent && (
+        <Button
+          variant="text"
+          label="Revoke"
+          aria-label={`Revoke ${name}`}
+          requiresConnection
+          onPress={() => runConfirmedAction(confirmation, onRevoke)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DevicesCard() {
+  const { sessions, error, refetch, revokeSession } = useSessions();
+  return (
+    <SettingsCard icon="devices" title="Signed-in devices">
+      {sessions.length === 0 && (
+        <LoadingState
+          subject="your devices"
+          errorMessage={error && getErrorMessage(error)}
+          onRetry={refetch}
+        />
+      )}
+      {sessions.map((session) => (
+        <DeviceRow key={session.id} session={session} onRevoke={() => revokeSession(session)} />
+      ))}
+    </SettingsCard>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+});
