@@ -1,0 +1,3 @@
+export * from './createFakeServices';
+export * from './interactions';
+export * from './renderApp';
