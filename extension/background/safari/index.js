@@ -1,0 +1,3 @@
+import { startSafari } from './startSafari.js';
+
+startSafari({ browser });

@@ -1,0 +1,4 @@
+.form {
+  display: grid;
+  gap: var(--spacing-lg);
+}

@@ -1,0 +1,4 @@
+import { renderScreen } from './components/renderScreen.jsx';
+import { OptionsScreen } from './screens/OptionsScreen/index.jsx';
+
+renderScreen(<OptionsScreen />);

@@ -1,0 +1,3 @@
+const createTargetConfig = require('../../plugins/createTargetConfig');
+
+module.exports = createTargetConfig({ type: 'safari', name: 'HopwordSafari', usesKeychain: true });
