@@ -1,4 +1,9 @@
-import { ACCENTS, collapseWhitespace, MAX_RECENT_SEARCHES } from '@hopword/core';
+import {
+  collapseWhitespace,
+  deviceSettingsSchema,
+  MAX_RECENT_SEARCHES,
+  recentSearchesSchema,
+} from '@hopword/core';
 import { createStore } from 'zustand/vanilla';
 import { RECENT_SEARCHES_KEY, SETTINGS_KEY } from './storageKeys.js';
 
@@ -8,17 +13,9 @@ export const COLOR_SCHEME_OPTIONS = [
   { id: 'dark', label: 'Dark' },
 ];
 
-const DEFAULT_SETTINGS = {
-  widgetSuggestions: true,
-  preferNativeApp: true,
-  activeWorkspaceId: null,
-  colorScheme: 'system',
-  accentId: ACCENTS[0].id,
-};
-
 /** What is kept on this device only: its settings and the user's recent searches. */
 export function createSettings(storage) {
-  const store = createStore(() => ({ ...DEFAULT_SETTINGS, recentSearches: [] }));
+  const store = createStore(() => ({ ...deviceSettingsSchema.parse({}), recentSearches: [] }));
 
   function setRecentSearches(recentSearches) {
     store.setState({ recentSearches });
@@ -36,7 +33,10 @@ export function createSettings(storage) {
 
     async loadSettings() {
       const [settings, searches] = await storage.read([SETTINGS_KEY, RECENT_SEARCHES_KEY]);
-      store.setState({ ...settings, recentSearches: Array.isArray(searches) ? searches : [] });
+      store.setState({
+        ...deviceSettingsSchema.parse({ ...settings }),
+        recentSearches: recentSearchesSchema.parse(searches),
+      });
     },
 
     updateSettings(changes) {

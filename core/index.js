@@ -9,6 +9,7 @@ export * from './limits.js';
 export * from './permissions.js';
 export * from './resolution.js';
 export * from './schemas/accounts.js';
+export * from './schemas/device.js';
 export * from './schemas/fields.js';
 export * from './schemas/links.js';
 export * from './schemas/tags.js';

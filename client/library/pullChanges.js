@@ -33,7 +33,11 @@ function hasLostRecords(replica, earlierRecords, { recordsById, position }) {
  */
 export async function pullChanges({ replica, onApplied, ...source }) {
   const earlierRecords = new Set(replica.getUnconfirmedRecords());
-  let pull = await fetchAllPages(source, replica.getPosition().cursor);
+  let pull = await fetchAllPages(source, replica.getPosition().cursor).catch((error) => {
+    // The server refuses a cursor that was damaged in storage.
+    if (error.code !== 'validation_failed') throw error;
+    return fetchAllPages(source, undefined);
+  });
   if (!pull.isFullReload && hasLostRecords(replica, earlierRecords, pull)) {
     pull = await fetchAllPages(source, undefined);
   }

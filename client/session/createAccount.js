@@ -20,7 +20,7 @@ export function createAccount({ api, profile, context, onUserChanged }) {
 
   function saveProfile() {
     const { library, ...currentProfile } = store.getState();
-    context.storage.write({ [PROFILE_KEY]: currentProfile });
+    context.storage.write({ [PROFILE_KEY]: { ...profile, ...currentProfile } });
   }
   const unsubscribe = store.subscribe(saveProfile);
   saveProfile();

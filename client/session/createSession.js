@@ -1,3 +1,4 @@
+import { storedProfileSchema } from '@hopword/core';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/createApi.js';
 import { rethrowUnexpectedError } from '../errors.js';
@@ -77,7 +78,7 @@ export function createSession({ defaultServerUrl, httpAdapter, tokenStorage, ...
     if (store.getState().serverUrl !== serverUrl) return;
     if (store.getState().account) await clearAccount();
     await tokenStorage?.saveTokens(tokens);
-    activateAccount(openAccount({ user, workspaces, invitations }, tokens));
+    activateAccount(openAccount({ serverUrl, user, workspaces, invitations }, tokens));
   }
 
   /** Script cannot read the cookie, so only the server knows whether this browser has one. */
@@ -91,9 +92,11 @@ export function createSession({ defaultServerUrl, httpAdapter, tokenStorage, ...
   }
 
   async function restoreSession() {
-    const [serverUrl, profile] = await storage.read([SERVER_URL_KEY, PROFILE_KEY]);
-    if (serverUrl) store.setState({ serverUrl });
-    if (!profile?.user || !Array.isArray(profile.workspaces)) {
+    const [selectedServerUrl, storedProfile] = await storage.read([SERVER_URL_KEY, PROFILE_KEY]);
+    const profile = storedProfileSchema.parse(storedProfile);
+    // A session stays with the server that issued it, even if an update changes the default.
+    store.setState({ serverUrl: profile?.serverUrl ?? selectedServerUrl ?? defaultServerUrl });
+    if (!profile) {
       // The iOS keychain survives an uninstall, so tokens without a profile are cleared.
       return tokenStorage ? clearAccount() : restoreCookieSession();
     }

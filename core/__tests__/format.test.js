@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+import { formatDate, formatRelativeTime } from '../index.js';
+
+const NOW_MS = Date.parse('2027-01-07T12:00:00Z');
+
+it.each([
+  ['2027-01-07T12:00:30Z', 'Just now'],
+  ['2027-01-07T11:59:00Z', '1 minute ago'],
+  ['2027-01-05T09:00:00Z', '2 days ago'],
+  ['2026-03-12T12:00:00Z', formatDate('2026-03-12T12:00:00Z')],
+])('formats %s as "%s"', (timestamp, expectedText) => {
+  expect(formatRelativeTime(timestamp, NOW_MS)).toBe(expectedText);
+});

@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { countLinksByTag, groupTags } from '../index.js';
+
+const classifications = [
+  { id: 'department', name: 'Department' },
+  { id: 'project', name: 'Project' },
+];
+const tags = [
+  { id: 'design', name: 'Design', classificationId: 'department' },
+  { id: 'cafe', name: 'Café', classificationId: null },
+];
+const summarizeSections = (query) =>
+  groupTags({ tags, classifications, query }).map((section) => [
+    section.title,
+    section.tags.length,
+  ]);
+
+it('groups tags by classification, with the unclassified ones last', () => {
+  expect(summarizeSections('')).toEqual([
+    ['Department', 1],
+    ['Project', 0],
+    ['Other tags', 1],
+  ]);
+});
+
+it('lists only the sections that have a matching tag', () => {
+  expect(summarizeSections('CAFE')).toEqual([['Other tags', 1]]);
+});
+
+it('counts the links of each tag', () => {
+  const linkCounts = countLinksByTag([{ tagIds: ['design', 'cafe'] }, { tagIds: ['design'] }]);
+
+  expect(Object.fromEntries(linkCounts)).toEqual({ design: 2, cafe: 1 });
+});
