@@ -21,6 +21,12 @@ function loadSettings() {
 
 const settings = loadSettings();
 const logger = createLogger(settings);
+// Node would print the error with its properties, which can hold a query's parameters.
+process.on('uncaughtException', (error) => {
+  logger.fatal({ error }, 'Uncaught exception');
+  process.exit(1);
+});
+
 const db = createDatabase(settings.databaseUrl, { poolSize: settings.databasePoolSize });
 const mailer = createMailer(settings);
 const oidcClient = settings.oidc && createOidcClient(settings.oidc);

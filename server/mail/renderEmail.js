@@ -58,7 +58,7 @@ function renderHtml({ subject, heading, blocks, footer }) {
 </head>
 <body class="page" style="${STYLES.page}">
 <div style="${STYLES.column}">
-<p style="${STYLES.brand}"><span style="${STYLES.logo}">go/</span> Hopword</p>
+<p style="${STYLES.brand}"><span style="${STYLES.logo}" aria-hidden="true">h.</span> Hopword</p>
 <h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
 ${blocks.map((block) => BLOCK_RENDERERS[block.type](block)).join('\n')}
 <p class="footer" style="${STYLES.footer}">${escapeHtml(footer)}</p>

@@ -1,5 +1,6 @@
 import { AppError, idField, isAdmin } from '@hopword/core';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { prepareQuery } from '../db/prepareQuery.js';
 import { memberships, sessions, workspaces } from '../db/schema/index.js';
 
 // A literal, unlike a parameter, lets a prepared statement use the partial index.
@@ -37,6 +38,20 @@ export async function lockWorkspace(tx, workspaceId) {
     .for('no key update');
 }
 
+const queryAccess = prepareQuery('workspace_access', (db) =>
+  db
+    .select({ workspace: workspaces, membership: memberships })
+    .from(memberships)
+    .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
+    .where(
+      and(
+        eq(memberships.workspaceId, sql.placeholder('workspaceId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+        IS_ACTIVE_MEMBERSHIP,
+      ),
+    ),
+);
+
 /**
  * Returns the `{ workspace, membership }` rows of an active member. Throws `not_found` for anyone
  * else, and for an extension token of another workspace.
@@ -44,17 +59,7 @@ export async function lockWorkspace(tx, workspaceId) {
 export async function requireMembership(db, caller, workspaceId) {
   const id = parseId(workspaceId);
   if (caller.scopeWorkspaceId && caller.scopeWorkspaceId !== id) throw createNotFoundError();
-  const [access] = await db
-    .select({ workspace: workspaces, membership: memberships })
-    .from(memberships)
-    .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
-    .where(
-      and(
-        eq(memberships.workspaceId, id),
-        eq(memberships.userId, caller.userId),
-        IS_ACTIVE_MEMBERSHIP,
-      ),
-    );
+  const [access] = await queryAccess(db, { workspaceId: id, userId: caller.userId });
   if (!access) throw createNotFoundError();
   return access;
 }

@@ -1,5 +1,6 @@
 import { AppError } from '@hopword/core';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { prepareQuery } from '../db/prepareQuery.js';
 import { sessions } from '../db/schema/index.js';
 import { addSecondsToNow, DAY_SECONDS, NOW } from '../db/time.js';
 import { hashToken } from './tokens.js';
@@ -36,12 +37,16 @@ export function matchesValidSession(tokenHash) {
   );
 }
 
-/** Returns the caller that `token` authenticates, or null. */
-export async function findCaller(db, token) {
-  const [caller] = await db
+const queryCaller = prepareQuery('caller', (db) =>
+  db
     .select(CALLER_COLUMNS)
     .from(sessions)
-    .where(matchesValidSession(hashToken(token)));
+    .where(matchesValidSession(sql.placeholder('tokenHash'))),
+);
+
+/** Returns the caller that `token` authenticates, or null. */
+export async function findCaller(db, token) {
+  const [caller] = await queryCaller(db, { tokenHash: hashToken(token) });
   return caller ?? null;
 }
 
