@@ -6,6 +6,7 @@ import { advanceRevision } from './revisions.js';
 
 // Keeps each statement of a large import far below the query timeout.
 const INSERT_CHUNK_SIZE = 2_000;
+const MIN_LINK_COUNT_TO_ANALYZE = 1_000;
 
 /** Counts the links that are not deleted. */
 export async function getLinkCount(db, workspaceId) {
@@ -76,6 +77,10 @@ export async function insertLinks(tx, workspaceId, newLinks) {
     const chunk = newLinks.slice(startIndex, startIndex + INSERT_CHUNK_SIZE);
     await insertLinkRows(tx, { workspaceId, revision }, chunk);
     await insertLinkTags(tx, chunk);
+  }
+  // Until autovacuum ran, queries would keep the plans that suited a nearly empty workspace.
+  if (newLinks.length >= MIN_LINK_COUNT_TO_ANALYZE) {
+    await tx.execute(sql`analyze (skip_locked) ${links}, ${linkTags}`);
   }
 }
 

@@ -1,15 +1,20 @@
+import { sql } from 'drizzle-orm';
 import { createBatchLoader } from '../db/createBatchLoader.js';
+import { prepareStatement } from '../db/prepareQuery.js';
 import { requireMembership } from './access.js';
 import { requireLinkIds } from './linkQueries.js';
 
 // Locks are taken in the order of every other write: links by id, and then users. The joins drop a
 // visit whose workspace or account was deleted meanwhile, and least() ignores a null time.
-const RECORD_VISITS_SQL = `
-  with visit as (
-    select * from unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::timestamptz[], $5::visit_source[])
-      as visit (id, link_id, user_id, visited_at, source)
+const INSERT_VISITS = sql`
+  with visit (id, link_id, user_id, visited_at, source) as (
+    select * from json_to_recordset(${sql.placeholder('visits')})
+      as (id uuid, "linkId" uuid, "userId" uuid, "visitedAt" timestamptz, source visit_source)
   ), locked_link as (
-    select id as link_id, workspace_id from links where id = any($2) order by id for no key update
+    select id as link_id, workspace_id from links
+    where id = any(array(select link_id from visit))
+    order by id
+    for no key update
   ), locked_user as (
     select id as user_id from users
     where id = any(array(select user_id from visit join locked_link using (link_id)))
@@ -35,7 +40,7 @@ const RECORD_VISITS_SQL = `
     last_visited_at = greatest(summary.last_visited_at, excluded.last_visited_at),
     visit_count = summary.visit_count + excluded.visit_count
 `;
-const VISIT_FIELDS = ['id', 'linkId', 'userId', 'visitedAt', 'source'];
+const insertVisits = prepareStatement('insert_visits', INSERT_VISITS);
 
 /**
  * Returns `recordVisit({ id, linkId, userId, visitedAt, source })`, which checks no access and
@@ -43,9 +48,7 @@ const VISIT_FIELDS = ['id', 'linkId', 'userId', 'visitedAt', 'source'];
  */
 export function createVisitRecorder(db) {
   return createBatchLoader(async (visits) => {
-    const values = VISIT_FIELDS.map((field) => visits.map((visit) => visit[field]));
-    // Drizzle cannot prepare a statement that is written in SQL.
-    await db.$client.query({ name: 'record_visits', text: RECORD_VISITS_SQL, values });
+    await insertVisits(db, { visits: JSON.stringify(visits) });
     return visits;
   });
 }
