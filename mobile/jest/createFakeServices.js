@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../test/fakeApi';
+import { createFakePlatformServices } from './createFakePlatformServices';
 
 export const SERVER_URL = 'https://go.example.test';
 
@@ -42,5 +43,6 @@ export function createFakeServices(server) {
       openAuthSession: jest.fn(async () => null),
     },
     splashScreen: { hide: jest.fn() },
+    ...createFakePlatformServices(),
   };
 }
