@@ -7,6 +7,7 @@ import { AccountPage } from './pages/AccountPage/index.jsx';
 import { BrowserSetupPage } from './pages/BrowserSetupPage/index.jsx';
 import { ConnectExtensionPage } from './pages/ConnectExtensionPage/index.jsx';
 import { ErrorPage, NotFoundPage } from './pages/ErrorPage/index.jsx';
+import { ImportPage } from './pages/ImportPage/index.jsx';
 import { JoinPage } from './pages/JoinPage/index.jsx';
 import { LibraryPage } from './pages/LibraryPage/index.jsx';
 import { CreateLinkPage, EditLinkPage } from './pages/LinkFormPage/index.jsx';
@@ -19,7 +20,10 @@ import { TrashPage } from './pages/TrashPage/index.jsx';
 import { WorkspaceSettingsPage } from './pages/WorkspaceSettingsPage/index.jsx';
 import { WorkspacesPage } from './pages/WorkspacesPage/index.jsx';
 
-const adminSettingsRoutes = [{ path: 'members', Component: MembersPage }];
+const adminSettingsRoutes = [
+  { path: 'members', Component: MembersPage },
+  { path: 'import', Component: ImportPage },
+];
 
 const settingsRoutes = [
   { index: true, element: <Navigate to="account" replace /> },
@@ -32,10 +36,11 @@ const settingsRoutes = [
 
 const shellRoutes = [
   { index: true, Component: LibraryPage },
-  { path: 'create', Component: CreateLinkPage },
-  { path: 'links/:linkId/edit', Component: EditLinkPage },
+  { path: 'create', Component: CreateLinkPage, handle: { hidesDock: true } },
+  { path: 'links/:linkId/edit', Component: EditLinkPage, handle: { hidesDock: true } },
   { path: 'tags', Component: TagsPage },
   { path: 'trash', Component: TrashPage },
+  { path: 'browsers', element: <Navigate to="/settings/browser" replace /> },
   { path: 'settings', Component: SettingsLayout, children: settingsRoutes },
 ];
 

@@ -9,6 +9,7 @@ const SETTINGS_SECTIONS = [
   { to: '/settings/browser', label: 'Set up go/' },
   { to: '/settings/workspace', label: 'Workspace' },
   { to: '/settings/members', label: 'Members', isAdminOnly: true },
+  { to: '/settings/import', label: 'Import & export', isAdminOnly: true },
 ];
 
 /** Draws the header and navigation, so a settings page renders only its cards. */
