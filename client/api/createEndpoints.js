@@ -58,9 +58,9 @@ export function createEndpoints(serverUrl, sendRequest) {
     updateClassification: (id, body) => send('PATCH', `/classifications/${id}`, body),
     deleteClassification: (id) => send('DELETE', `/classifications/${id}`),
 
-    importLinks: (id, file, { format, dryRun, onUploadProgress }) =>
+    importLinks: (id, file, { onUploadProgress, ...params }) =>
       send('POST', `/workspaces/${id}/import`, file, {
-        params: { format, dryRun },
+        params,
         headers: { 'Content-Type': 'application/octet-stream' },
         timeoutMs: IMPORT_TIMEOUT_MS,
         onUploadProgress,

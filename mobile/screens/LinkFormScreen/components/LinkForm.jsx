@@ -10,6 +10,7 @@ import { ToggleRow } from '../../../components/SettingsRow';
 import { TagField } from '../../../components/TagField';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { URL_INPUT } from '../../../utils/inputPresets';
+import { SimilarLinks } from './SimilarLinks';
 
 function getTemplateHint(example) {
   if (example) return `${example.request} opens ${formatUrl(example.destination)}`;
@@ -19,7 +20,7 @@ function getTemplateHint(example) {
 export function LinkForm({ link, initialValues }) {
   const navigation = useNavigation();
   const form = useLinkForm({ link, initialValues, onSaved: showDetails });
-  const allowClose = useDiscardGuard(form.formState.isDirty);
+  const allowClose = useDiscardGuard(form.formState.isDirty || Boolean(initialValues?.draftId));
   const focusedField = link ? null : ['keyword', 'url'].find((field) => !initialValues?.[field]);
 
   function showDetails({ id }) {
@@ -33,6 +34,7 @@ export function LinkForm({ link, initialValues }) {
 
   return (
     <FormScreen title={link ? 'Edit go link' : 'New go link'} form={form} submitLabel="Save">
+      <SimilarLinks keyword={initialValues?.keyword ?? ''} />
       <KeywordField form={form} nextField="url" autoFocus={focusedField === 'keyword'} />
       {form.renamedKeyword && (
         <Controller
