@@ -80,7 +80,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['{dashboard,extension,dev/mobile,test/e2e}/**'],
+    files: ['{dashboard,extension,dev/mobile,dev/screenshots,test/e2e}/**'],
     languageOptions: { globals: { ...globals.browser, ...globals.webextensions } },
   },
   {
