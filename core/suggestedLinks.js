@@ -1,4 +1,4 @@
-const MAX_SUGGESTED_LINKS = 3;
+export const MAX_SUGGESTED_LINKS = 3;
 const HALF_LIFE_MS = 3 * 24 * 60 * 60 * 1000;
 
 /**

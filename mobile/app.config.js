@@ -54,6 +54,8 @@ const androidWidgets = {
       minHeight: '110dp',
       targetCellWidth: 4,
       targetCellHeight: 2,
+      maxResizeHeight: '260dp',
+      previewImage: './assets/widget-preview.png',
       resizeMode: 'horizontal|vertical',
     },
   ],

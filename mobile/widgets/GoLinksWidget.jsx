@@ -1,5 +1,5 @@
 // These components become Android views without a React renderer, so they cannot use hooks.
-import { FONT_SIZES, RADII, SPACING } from '@hopword/core';
+import { FONT_SIZES, MAX_SUGGESTED_LINKS, RADII, SPACING } from '@hopword/core';
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 import { WidgetIcon } from './WidgetIcon';
 
@@ -8,6 +8,7 @@ const TILE_SIZE = 28;
 const ACTION_COLUMN_WIDTH = 122;
 // Below this height, three rows are too small to tap.
 const MIN_HEIGHT_FOR_SUGGESTIONS = 150;
+const MIN_WIDTH_FOR_TILES = 300;
 
 function getLinkProps(url, accessibilityLabel) {
   return { clickAction: 'OPEN_URI', clickActionData: { uri: url }, accessibilityLabel };
@@ -29,17 +30,35 @@ function ActionButton({ name, content, colors }) {
   );
 }
 
-function Suggestion({ suggestion, styles }) {
+function Suggestion({ suggestion, hasTile, styles }) {
   const { label, title, letter, color, url } = suggestion;
   return (
     <FlexWidget {...getLinkProps(url, `Open ${label}, ${title}`)} style={styles.card}>
-      <FlexWidget style={{ ...styles.tile, backgroundColor: color }}>
-        <TextWidget text={letter} allowFontScaling={false} style={styles.letter} />
-      </FlexWidget>
+      {hasTile && (
+        <FlexWidget style={{ ...styles.tile, backgroundColor: color }}>
+          <TextWidget text={letter} allowFontScaling={false} style={styles.letter} />
+        </FlexWidget>
+      )}
       <FlexWidget style={styles.cardText}>
         <Label text={label} style={styles.keyword} />
         <Label text={title} style={styles.caption} />
       </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function SuggestionColumn({ content: { suggestions, hint }, ...props }) {
+  const { column, hintArea, hintText } = props.styles;
+  return (
+    <FlexWidget style={column}>
+      {suggestions.map((suggestion) => (
+        <Suggestion key={suggestion.id} suggestion={suggestion} {...props} />
+      ))}
+      {hint && (
+        <FlexWidget style={{ ...hintArea, flex: MAX_SUGGESTED_LINKS - suggestions.length }}>
+          <TextWidget text={hint} style={hintText} />
+        </FlexWidget>
+      )}
     </FlexWidget>
   );
 }
@@ -54,15 +73,16 @@ function SignedOutMessage({ styles }) {
   );
 }
 
-/** `content` is widget.json, or null while signed out. `height` is in dp. */
-export function GoLinksWidget({ content, colors, height }) {
+/** `content` is widget.json, or null while signed out. `size` is in dp. */
+export function GoLinksWidget({ content, colors, size }) {
   const styles = createStyles(colors);
   if (!content) return <SignedOutMessage styles={styles} />;
 
   const [searchField, ...filterButtons] = ['search', 'recent', 'favorites'].map((name) => (
     <ActionButton key={name} name={name} content={content} colors={colors} />
   ));
-  if (content.suggestions.length === 0 || height < MIN_HEIGHT_FOR_SUGGESTIONS) {
+  const hasSuggestionColumn = content.hint || content.suggestions.length > 0;
+  if (!hasSuggestionColumn || size.height < MIN_HEIGHT_FOR_SUGGESTIONS) {
     return (
       <FlexWidget style={styles.root}>
         {searchField}
@@ -82,11 +102,11 @@ export function GoLinksWidget({ content, colors, height }) {
         {searchField}
         {filterButtons}
       </FlexWidget>
-      <FlexWidget style={styles.column}>
-        {content.suggestions.map((suggestion) => (
-          <Suggestion key={suggestion.id} suggestion={suggestion} styles={styles} />
-        ))}
-      </FlexWidget>
+      <SuggestionColumn
+        content={content}
+        hasTile={size.width >= MIN_WIDTH_FOR_TILES}
+        styles={styles}
+      />
     </FlexWidget>
   );
 }
@@ -131,6 +151,8 @@ function createStyles(colors) {
       borderColor: colors.cardBorder,
       backgroundColor: colors.cardBackground,
     },
+    hintArea: { ...cell, ...centered },
+    hintText: { ...regular, fontSize: FONT_SIZES.label, textAlign: 'center' },
     cardText: { flex: 1, width: 0 },
     tile: { ...centered, width: TILE_SIZE, height: TILE_SIZE, borderRadius: RADII.sm },
     letter: { ...semibold, fontSize: FONT_SIZES.caption, color: colors.onAccentText },

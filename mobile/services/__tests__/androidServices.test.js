@@ -18,7 +18,7 @@ jest.replaceProperty(Platform, 'OS', 'android');
 NativeModules.AndroidWidget = nativeModule;
 const services = require('../../services/platformServices.android').createPlatformServices();
 
-function buildContent(keywords, accentId) {
+function buildContent(keywords, settings) {
   const libraryState = {
     linksById: new Map(
       keywords.map((keyword) => [keyword, { id: keyword, keyword, title: 'Page' }]),
@@ -29,7 +29,7 @@ function buildContent(keywords, accentId) {
       lastVisitedAt: '2027-01-01',
     })),
   };
-  return buildWidgetContent({ libraryState, settings: { widgetSuggestions: true, accentId } });
+  return buildWidgetContent({ libraryState, settings: { widgetSuggestions: true, ...settings } });
 }
 
 async function storeContent(content) {
@@ -70,8 +70,14 @@ describe('the Android widget', () => {
     ]);
   });
 
-  it('has only the controls without suggestions', async () => {
-    const { light } = await drawWidget(buildContent([]));
+  it('explains the free rows while it has fewer than three suggestions', async () => {
+    const { light } = await drawWidget(buildContent(['a']));
+
+    expect(listTexts(light)).toContain('Links that you open appear here');
+  });
+
+  it('has only the controls when suggestions are off', async () => {
+    const { light } = await drawWidget(buildContent(['a'], { widgetSuggestions: false }));
 
     expect(listTexts(light)).toEqual(['Search', 'Recent', 'Favorites']);
     expect(listTapTargets(light)).toEqual(CONTROLS);
@@ -91,7 +97,7 @@ describe('the Android widget', () => {
   });
 
   it("is drawn for both colour schemes, in the user's accent", async () => {
-    const { light, dark } = await drawWidget(buildContent([], 'blue'));
+    const { light, dark } = await drawWidget(buildContent([], { accentId: 'blue' }));
 
     expect([light, dark].map(({ props }) => props.backgroundColor)).toEqual(['#FFFFFF', '#111111']);
     expect(listProps(dark).map((props) => props.backgroundColor)).toContain('#2E3B82F6');
