@@ -1,4 +1,4 @@
-// Small enough that one slice takes a fraction of a frame without a JIT compiler.
+// About 135 kB of JSON, which takes a fraction of a frame to build.
 const SLICE_LENGTH = 500;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
