@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createKeywordIndex,
   createSearchIndex,
+  getMatchContext,
   highlightMatches,
   searchLibrary,
 } from '../index.js';
@@ -117,5 +118,22 @@ describe('highlightMatches', () => {
     ['roadmap', ['road', 'adm'], '[roadm]ap'],
   ])('marks %j for the terms %j', (text, terms, expectedText) => {
     expect(markMatches(text, terms)).toBe(expectedText);
+  });
+});
+
+describe('getMatchContext', () => {
+  const link = buildLink({
+    keyword: 'wiki',
+    description: 'All of our runbooks and plans',
+    tagIds: ['mobile'],
+  });
+
+  it.each([
+    [['wik'], null],
+    [['wik', 'app'], 'Tagged Mobile app'],
+    [['book'], '…of our runbooks and plans'],
+    [['wkii'], null],
+  ])('explains the terms %j with %j', (terms, expectedText) => {
+    expect(getMatchContext({ link, tags: TAGS, terms })).toBe(expectedText);
   });
 });

@@ -1,3 +1,5 @@
+import { useToasts } from '@hopword/client/react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStyles } from '../context/ThemeContext';
 import { useDockInset } from '../navigation/dockLayout';
 import { Icon } from './Icon';
@@ -6,6 +8,7 @@ import { Touchable } from './Touchable';
 const DIAMETER = 56;
 const RIGHT_MARGIN = 18;
 const DOCK_GAP = 20;
+const TOAST_CLEARANCE = 64;
 
 /** The height above the dock that a list must scroll clear of. */
 export const FLOATING_BUTTON_INSET = DIAMETER + DOCK_GAP;
@@ -13,22 +16,23 @@ export const FLOATING_BUTTON_INSET = DIAMETER + DOCK_GAP;
 export function FloatingButton({ label, onPress }) {
   const styles = useStyles(createStyles);
   const bottom = useDockInset() + DOCK_GAP;
+  const toastCount = useToasts().length;
+  const toastOffset = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(-toastCount * TOAST_CLEARANCE) }],
+  }));
+
   return (
-    <Touchable
-      aria-label={label}
-      requiresConnection
-      onPress={onPress}
-      style={[styles.button, { bottom }]}
-    >
-      <Icon name="plus" size="xl" color="buttonText" />
-    </Touchable>
+    <Animated.View style={[styles.anchor, { bottom }, toastOffset]}>
+      <Touchable aria-label={label} requiresConnection onPress={onPress} style={styles.button}>
+        <Icon name="plus" size="xl" color="buttonText" />
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const createStyles = ({ colors, radii }) => ({
+  anchor: { position: 'absolute', right: RIGHT_MARGIN },
   button: {
-    position: 'absolute',
-    right: RIGHT_MARGIN,
     width: DIAMETER,
     height: DIAMETER,
     alignItems: 'center',

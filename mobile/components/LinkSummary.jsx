@@ -5,6 +5,7 @@ import { HighlightedText } from './HighlightedText';
 import { Icon } from './Icon';
 import { KeywordText } from './KeywordText';
 import { LinkTile } from './LinkTile';
+import { MatchContext } from './MatchContext';
 
 /** A link's tile, keyword, title and badges, as the children of a row. */
 export function LinkSummary({ link, isFavorite, terms }) {
@@ -17,6 +18,7 @@ export function LinkSummary({ link, isFavorite, terms }) {
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
           <HighlightedText text={link.title} terms={terms} />
         </AppText>
+        {terms && <MatchContext link={link} terms={terms} />}
       </View>
       <View style={styles.badges}>
         {link.urlTemplate && <Icon name="code-braces" size="xs" color="secondaryText" />}

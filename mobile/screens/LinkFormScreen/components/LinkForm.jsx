@@ -43,7 +43,7 @@ export function LinkForm({ link, initialValues }) {
           render={({ field }) => (
             <ToggleRow
               label={`Keep go/${form.renamedKeyword} working`}
-              caption="The old keyword becomes an alias of the new one."
+              caption="It becomes an alias of the new keyword"
               value={field.value}
               onChange={field.onChange}
             />
@@ -54,7 +54,7 @@ export function LinkForm({ link, initialValues }) {
         form={form}
         name="url"
         label="URL"
-        placeholder="docs.example.com/wiki"
+        placeholder="Paste the page's address"
         nextField="title"
         autoFocus={focusedField === 'url'}
         {...URL_INPUT}
