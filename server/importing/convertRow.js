@@ -16,6 +16,8 @@ import { parseFlag } from './fields/flags.js';
 import { convertKeyword, escapeKeyword } from './fields/keyword.js';
 import { removeDuplicateNames } from './fields/tagList.js';
 
+// Enough for a name and an address.
+const MAX_OWNER_LENGTH = 500;
 const ABSENT_VALUE = /^(?:|[-–—]|#?n\/?a|null|none|nan|\\n)$/i;
 
 // In reporting order: an invalid template also invalidates the `url` that is derived from it.
@@ -115,7 +117,7 @@ export function convertRow(row, { dateOrder, allowsThreeDecimals }) {
     title: content.title,
     description: content.description,
     tagNames: content.newTagNames,
-    ownerEmail: parseEmailList(row.owner).emails[0] ?? null,
+    ownerEmail: parseEmailList(truncateValue(row.owner, MAX_OWNER_LENGTH)).emails[0] ?? null,
     createdAt: parseOptional(row.createdAt, parseDate, dateOrder),
     updatedAt: parseOptional(row.updatedAt, parseDate, dateOrder),
     useCount: parseOptional(row.useCount, parseCount, allowsThreeDecimals) ?? 0,

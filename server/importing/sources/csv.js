@@ -11,8 +11,8 @@ const DELIMITER_DIRECTIVE = /^sep=.\n/i;
 
 const isBlank = (cell) => cell.trim() === '';
 
-function getSyntaxError({ cells, hasUnbalancedQuote }, header) {
-  if (hasUnbalancedQuote) return 'A quotation mark (") is misplaced or never closed';
+function getSyntaxError({ cells, syntaxError }, header) {
+  if (syntaxError) return syntaxError;
   if (cells.slice(header.cells.length).every(isBlank)) return null;
   return 'This row has more cells than the header. Put quotes around a value that has a separator.';
 }
@@ -33,7 +33,8 @@ function mapRecord(record, rowNumber, header) {
 }
 
 /** Text in a column that is not imported, such as a note beside the table, does not count. */
-function isEmptyRow({ cells }, header) {
+function isEmptyRow({ cells, syntaxError }, header) {
+  if (syntaxError) return false;
   return [...header.columnIndexes.values()].every((index) => isBlank(cells[index] ?? ''));
 }
 

@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
 import { createParseError } from '../errors.js';
 
-// Each unbalanced quote can cost a scan to the end of the file.
-const MAX_UNBALANCED_RECORD_COUNT = 100;
+// After an unbalanced quote, Papa Parse scans the rest of its input and records an error for each
+// further quote. These two limits bound that time and memory.
+const MAX_RECORD_LENGTH = 1024 * 1024;
+const MAX_MALFORMED_COUNT = 100;
 
 // Papa Parse recognizes a quote only directly after the delimiter, and people type `a, "b, c"`.
 function reparsePaddedQuotes(cells, recordText, delimiter) {
@@ -12,18 +14,14 @@ function reparsePaddedQuotes(cells, recordText, delimiter) {
   return errors.length === 0 ? data[0] : cells;
 }
 
-/** Returns the offset of the first record with an unbalanced quote, or null at the end of `text`. */
+/** Returns the length of what it read, which ends before any record with an unbalanced quote. */
 function readBalancedRecords(text, delimiter, onRecord) {
   let offset = 0;
-  let unbalancedOffset = null;
   Papa.parse(text, {
     delimiter,
     newline: '\n',
-    // Fast mode splits the whole text before the first step, which delays a refusal.
-    fastMode: false,
     step({ data, errors, meta }, parser) {
-      if (errors.length > 0) {
-        unbalancedOffset = offset;
+      if (errors.length > 0 || offset === text.length) {
         parser.abort();
         return;
       }
@@ -32,25 +30,42 @@ function readBalancedRecords(text, delimiter, onRecord) {
       onRecord({ cells: reparsePaddedQuotes(data, recordText, delimiter), text: recordText });
     },
   });
-  return unbalancedOffset;
+  return offset;
+}
+
+function createMalformedRecord(line, delimiter) {
+  const syntaxError =
+    line.length < MAX_RECORD_LENGTH
+      ? 'A quotation mark (") is misplaced or never closed'
+      : 'This row has over a million characters';
+  const text = line.slice(0, MAX_RECORD_LENGTH);
+  return { cells: text.split(delimiter), text, syntaxError };
 }
 
 /**
- * Calls `onRecord({ cells, text, hasUnbalancedQuote })` for each record, empty ones included.
- * A record with an unbalanced quote ends with its line, so that it does not absorb the next ones.
+ * Calls `onRecord({ cells, text, syntaxError })` for each record, empty ones included. A record
+ * with a syntax error ends with its line, so that an open quote does not absorb the next ones.
  */
-export function readCsvRecords(text, delimiter, onRecord) {
-  let remainingText = `${text}\n`;
-  for (let count = 0; count <= MAX_UNBALANCED_RECORD_COUNT; count += 1) {
-    const offset = readBalancedRecords(remainingText, delimiter, onRecord);
-    if (offset === null) return;
-    const lineEnd = remainingText.indexOf('\n', offset);
-    const line = remainingText.slice(offset, lineEnd);
-    onRecord({ cells: line.split(delimiter), text: line, hasUnbalancedQuote: true });
-    remainingText = remainingText.slice(lineEnd + 1);
+export function readCsvRecords(fileText, delimiter, onRecord) {
+  // Joined files have a BOM at the start of a line. Papa Parse would drop it and shift its offsets.
+  const text = `${fileText.replace(/^\ufeff+/gm, '')}\n`;
+  let offset = 0;
+  let malformedCount = 0;
+  while (offset < text.length) {
+    const chunkEnd = text.lastIndexOf('\n', offset + MAX_RECORD_LENGTH) + 1;
+    const readLength = readBalancedRecords(text.slice(offset, chunkEnd), delimiter, onRecord);
+    offset += readLength;
+    if (readLength > 0) continue;
+
+    malformedCount += 1;
+    if (malformedCount > MAX_MALFORMED_COUNT) {
+      throw createParseError(
+        `More than ${MAX_MALFORMED_COUNT} rows have a misplaced quotation mark ("). ` +
+          'Open the file in a spreadsheet and save it again as CSV UTF-8.',
+      );
+    }
+    const line = text.slice(offset, text.indexOf('\n', offset));
+    onRecord(createMalformedRecord(line, delimiter));
+    offset += line.length + 1;
   }
-  throw createParseError(
-    `More than ${MAX_UNBALANCED_RECORD_COUNT} rows have a misplaced quotation mark ("). ` +
-      'Open the file in a spreadsheet and save it again as CSV UTF-8.',
-  );
 }

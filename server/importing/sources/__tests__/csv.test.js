@@ -96,6 +96,17 @@ describe('CSV dialects', () => {
     expect(rejectedRows).toEqual([]);
   });
 
+  it('numbers multi-line rows correctly in a file of several megabytes', async () => {
+    const cell = `"${'A line of text\n'.repeat(1000)}"`;
+    const lines = Array.from({ length: 200 }, (_, index) => `k${index},${DOCS_URL},${cell}`);
+
+    const { createdRows } = await planFile(['keyword,url,notes', ...lines].join('\n'));
+
+    expect(createdRows).toMatchObject(
+      lines.map((_, index) => ({ keyword: `k${index}`, rowNumber: index + 2 })),
+    );
+  });
+
   it('counts a row with line breaks in a cell once', async () => {
     const { rejectedRows } = await planFile(`keyword,url,description\na,${DOCS_URL},"1\n2\n3"\nb,`);
 
@@ -105,6 +116,7 @@ describe('CSV dialects', () => {
   it.each([
     ['an unclosed quote', `bad,"${DOCS_URL}`],
     ['text after a closing quote', `"bad" one,${DOCS_URL}`],
+    ['over a million characters', `bad,${'"a'.repeat(600_000)}`],
     ['an unquoted delimiter', `bad,${DOCS_URL}/?ids=1,2`],
   ])('rejects only the row with %s', async (_description, line) => {
     const { links, rejectedRows } = await planLines([
