@@ -5,6 +5,11 @@ import { createNotFoundError, lockWorkspaceAsMember, parseId } from './access.js
 
 export const IS_LIVE_LINK = isNull(links.deletedAt);
 
+// Parsing Dates only to serialize them again is the largest cost of a full page of links.
+function formatIsoTime(column) {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 const GO_LINK_COLUMNS = {
   id: links.id,
   workspaceId: links.workspaceId,
@@ -23,9 +28,9 @@ const GO_LINK_COLUMNS = {
   locked: links.locked,
   useCount: links.useCount,
   revision: links.revision,
-  createdAt: links.createdAt,
-  updatedAt: links.updatedAt,
-  deletedAt: links.deletedAt,
+  createdAt: formatIsoTime(links.createdAt),
+  updatedAt: formatIsoTime(links.updatedAt),
+  deletedAt: formatIsoTime(links.deletedAt),
 };
 
 /** Starts a query whose rows are the API's GoLinks. */

@@ -97,8 +97,8 @@ async function resolveChangedFields(tx, link, { newTagNames, ...fields }) {
 }
 
 function assertNotStale(link, expectedUpdatedAt) {
-  if (!expectedUpdatedAt || Date.parse(expectedUpdatedAt) === link.updatedAt.getTime()) return;
-  const message = `updatedAt is ${link.updatedAt.toISOString()}, received ${expectedUpdatedAt}`;
+  if (!expectedUpdatedAt || Date.parse(expectedUpdatedAt) === Date.parse(link.updatedAt)) return;
+  const message = `updatedAt is ${link.updatedAt}, received ${expectedUpdatedAt}`;
   throw new AppError('stale_update', message);
 }
 
