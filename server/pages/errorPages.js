@@ -1,7 +1,12 @@
 // These pages load nothing else, so they work whether or not the dashboard is built.
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { getCssVariables, MAX_ALIAS_DEPTH, PRESSED_OPACITY } from '@hopword/core';
 import escapeHtml from 'escape-html';
+
+const LOGO_PATH = createRequire(import.meta.url).resolve('@hopword/core/logo.svg');
+const LOGO_URL = `data:image/svg+xml;base64,${readFileSync(LOGO_PATH, 'base64')}`;
 
 function renderVariables(colorScheme) {
   const declarations = Object.entries(getCssVariables(colorScheme)).map(
@@ -24,7 +29,7 @@ const STYLESHEET = `
     border: 1px solid var(--card-border); border-radius: var(--radius-lg);
     background: var(--card-background); overflow-wrap: anywhere;
   }
-  header { color: var(--accent-text); font-weight: 700; }
+  header { display: flex; align-items: center; gap: var(--spacing-sm); font-weight: 700; }
   h1 { font-size: var(--font-size-title); line-height: 1.2; }
   p { color: var(--secondary-text); }
   a {
@@ -39,7 +44,7 @@ const STYLESHEET_HASH = createHash('sha256').update(STYLESHEET).digest('base64')
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-store',
-  'Content-Security-Policy': `default-src 'none'; style-src 'sha256-${STYLESHEET_HASH}'; frame-ancestors 'none'`,
+  'Content-Security-Policy': `default-src 'none'; img-src data:; style-src 'sha256-${STYLESHEET_HASH}'; frame-ancestors 'none'`,
   'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
 };
@@ -51,11 +56,12 @@ function sendErrorPage(response, { status, title, message, actionLabel, actionUr
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${escapeHtml(title)} · Hopword</title>
+    <link rel="icon" href="${LOGO_URL}">
     <style>${STYLESHEET}</style>
   </head>
   <body>
     <main>
-      <header>Hopword</header>
+      <header><img src="${LOGO_URL}" alt="" width="28" height="28">Hopword</header>
       <h1>${escapeHtml(title)}</h1>
       <p>${escapeHtml(message)}</p>
       <a href="${escapeHtml(actionUrl)}">${escapeHtml(actionLabel)}</a>
