@@ -20,6 +20,7 @@ export * from './search/searchLibrary.js';
 export * from './search/typos.js';
 export * from './sharedText.js';
 export * from './suggestedLinks.js';
+export * from './sortedArrays.js';
 export * from './tags.js';
 export * from './text.js';
 export * from './theme.js';

@@ -101,11 +101,13 @@ function getComparableUrl(url) {
 /** Finds the links to `url`, ignoring the scheme, `www.`, the host's case and a trailing slash. */
 export function findLinksByUrl(links, url) {
   const comparableUrl = getComparableUrl(normalizeUrl(url));
+  // Two cheap tests reject most links before the comparison.
   const maxLength = comparableUrl.length + 'https://www./'.length;
+  const [, path = ''] = splitOnce(splitUrl(comparableUrl).base, '/');
   return links.filter(
     (link) =>
-      link.url.length > comparableUrl.length &&
       link.url.length <= maxLength &&
+      link.url.includes(path) &&
       getComparableUrl(link.url) === comparableUrl,
   );
 }

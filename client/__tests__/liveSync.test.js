@@ -22,6 +22,19 @@ describe('with the socket up', () => {
     expect(device.state.links[1]).toBe(wiki);
   });
 
+  it('searches and resolves a renamed link under its new keyword only', async () => {
+    const { links, device, sendRemotely } = await startTestClient();
+    device.library.searchLinks('wiki');
+
+    await sendRemotely('PATCH', `/links/${links.wiki.id}`, {
+      keyword: 'handbook',
+      updatedAt: links.wiki.updatedAt,
+    });
+
+    expect(device.library.searchLinks('wiki').links).toEqual([]);
+    expect(device.library.searchLinks('hand').links).toMatchObject([{ keyword: 'handbook' }]);
+  });
+
   it('makes no request while nothing changes', async () => {
     const { server } = await startTestClient();
     const requestCount = server.requests.length;

@@ -83,3 +83,13 @@ it('keeps an accepted favorite while the pull that would confirm it fails', asyn
 
   expect([...device.state.favoriteIds]).toEqual([links.wiki.id]);
 });
+
+it('keeps a workspace change on screen when an older pull arrives during its save', async () => {
+  const { server, workspace, device } = await startWithActions();
+  server.interceptNext('PATCH /workspaces/:id', () => new Promise(() => {}));
+  device.account.updateWorkspace(workspace.id, { membersCanEdit: false });
+
+  await device.library.pull();
+
+  expect(device.account.store.getState().workspaces).toMatchObject([{ membersCanEdit: false }]);
+});

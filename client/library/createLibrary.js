@@ -1,4 +1,4 @@
-import { createSearchIndex, findLinkByKeyword, resolveKeyword, searchLibrary } from '@hopword/core';
+import { findLinkByKeyword, resolveKeyword, searchLibrary } from '@hopword/core';
 import { getLibraryPrefix } from '../storageKeys.js';
 import { createLibraryState } from './createLibraryState.js';
 import { createLinkMutations } from './createLinkMutations.js';
@@ -19,14 +19,11 @@ export function createLibrary({ storage, userId, ...options }) {
   const cacheLoaded = state.loadCache();
   const puller = createPuller({ ...options, state, cacheLoaded });
   const context = { ...options, state, puller };
-  let indexed = {};
 
   /** React passes the `links` and `tags` that it is rendering. */
   function searchLinks(query, { links, tags } = state.store.getState()) {
-    if (indexed.links !== links || indexed.tags !== tags) {
-      indexed = { links, tags, searchIndex: createSearchIndex({ links, tags }) };
-    }
-    return searchLibrary({ ...indexed, keywordIndex: state.getKeywordIndex() }, query);
+    const searchIndex = state.getSearchIndex(tags);
+    return searchLibrary({ links, searchIndex, keywordIndex: state.getKeywordIndex() }, query);
   }
 
   return {

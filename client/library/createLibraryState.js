@@ -70,6 +70,7 @@ export function createLibraryState({ storage, keyPrefix }) {
     replica,
     getMetadata,
     getKeywordIndex: collection.getKeywordIndex,
+    getSearchIndex: collection.getSearchIndex,
     commitChanges,
     close: cache.close,
 

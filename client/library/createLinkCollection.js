@@ -2,22 +2,13 @@ import {
   addToKeywordIndex,
   compareKeywords,
   createKeywordIndex,
+  createSearchIndex,
+  insertSorted,
   removeFromKeywordIndex,
 } from '@hopword/core';
 
 // Above this many changes, sorting once is faster than inserting each link.
 const MAX_INCREMENTAL_CHANGES = 500;
-
-function findInsertionIndex(sortedLinks, link) {
-  let low = 0;
-  let high = sortedLinks.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compareKeywords(sortedLinks[middle], link) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /**
  * The links that the user sees: the replica's `records` with optimistic changes applied. An update
@@ -28,7 +19,9 @@ export function createLinkCollection(records) {
   const linksById = new Map();
   const optimisticChanges = new Set();
   let sortedLinks = [];
+  // Each index is built at its first use, and then kept up to date.
   let keywordIndex = null;
+  let searchIndex = null;
 
   function computeLink(id) {
     let link = records.get(id);
@@ -43,20 +36,22 @@ export function createLinkCollection(records) {
     const oldLink = linksById.get(id);
     if (oldLink) {
       linksById.delete(id);
-      sortedLinks.splice(sortedLinks.indexOf(oldLink, findInsertionIndex(sortedLinks, oldLink)), 1);
+      sortedLinks.splice(sortedLinks.indexOf(oldLink), 1);
       if (keywordIndex) removeFromKeywordIndex(keywordIndex, oldLink);
     }
     const link = computeLink(id);
     if (link) {
       linksById.set(id, link);
-      sortedLinks.splice(findInsertionIndex(sortedLinks, link), 0, link);
+      insertSorted(sortedLinks, link, compareKeywords);
       if (keywordIndex) addToKeywordIndex(keywordIndex, link);
     }
+    searchIndex?.replaceLink(oldLink, link);
   }
 
   function rebuildLinks() {
     linksById.clear();
     keywordIndex = null;
+    searchIndex = null;
     records.forEach((record, id) => {
       if (!record.deletedAt) linksById.set(id, record);
     });
@@ -78,5 +73,9 @@ export function createLinkCollection(records) {
     rebuildLinks,
     updateLinks,
     getKeywordIndex: () => (keywordIndex ??= createKeywordIndex(sortedLinks)),
+    getSearchIndex(tags) {
+      if (searchIndex?.tags !== tags) searchIndex = createSearchIndex({ links: sortedLinks, tags });
+      return searchIndex;
+    },
   };
 }

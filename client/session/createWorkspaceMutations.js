@@ -27,13 +27,15 @@ export function createWorkspaceMutations({ api, workspaces }) {
     async updateWorkspace(id, changes) {
       const pickChangedFields = (workspace) =>
         Object.fromEntries(['id', ...Object.keys(changes)].map((key) => [key, workspace[key]]));
-      const previousValues = pickChangedFields(findWorkspace(id));
-      mergeWorkspace({ id, ...changes });
+      const optimisticValues = { id, ...changes };
+      let finalValues = pickChangedFields(findWorkspace(id));
+      workspaces.pendingChanges.add(optimisticValues);
+      mergeWorkspace(optimisticValues);
       try {
-        mergeWorkspace(pickChangedFields(await api.updateWorkspace(id, changes)));
-      } catch (error) {
-        mergeWorkspace(previousValues);
-        throw error;
+        finalValues = pickChangedFields(await api.updateWorkspace(id, changes));
+      } finally {
+        workspaces.pendingChanges.delete(optimisticValues);
+        mergeWorkspace(finalValues);
       }
     },
   };

@@ -8,6 +8,8 @@ import { createCoalescedTask } from '../utils/createCoalescedTask.js';
 export function createWorkspaces({ store, api, visitQueue, context }) {
   const { cacheStorage, settings, toasts, createId, createSocket, isOffline } = context;
   const userId = store.getState().user.id;
+  // Changes that are still being saved. They override whatever an older response says.
+  const pendingChanges = new Set();
   let liveSync = null;
   let isSyncEnabled = false;
   let isClosed = false;
@@ -41,9 +43,17 @@ export function createWorkspaces({ store, api, visitQueue, context }) {
     return store.getState().workspaces.find(({ id }) => id === workspaceId);
   }
 
+  function applyPendingChanges(workspace) {
+    return Object.assign(
+      {},
+      workspace,
+      ...[...pendingChanges].filter(({ id }) => id === workspace.id),
+    );
+  }
+
   function mergeWorkspace(changes) {
     const current = findWorkspace(changes.id);
-    const updated = { ...current, ...changes };
+    const updated = applyPendingChanges({ ...current, ...changes });
     if (!current || shallow(current, updated)) return;
     store.setState(({ workspaces }) => ({
       workspaces: workspaces.map((workspace) => (workspace === current ? updated : workspace)),
@@ -69,10 +79,11 @@ export function createWorkspaces({ store, api, visitQueue, context }) {
     for (const { id } of store.getState().workspaces) {
       if (!workspaces.some((workspace) => workspace.id === id)) removeWorkspace(id);
     }
-    store.setState({ workspaces, invitations });
+    store.setState({ workspaces: workspaces.map(applyPendingChanges), invitations });
   });
 
   return {
+    pendingChanges,
     selectWorkspace,
     findWorkspace,
     mergeWorkspace,

@@ -61,7 +61,7 @@ describe('searchLibrary', () => {
     ]);
   });
 
-  it.each(['wkii', 'viki', 'wki', 'wikki'])('forgives the typo in %s', (query) => {
+  it.each(['wkii', 'iwki', 'wiik', 'viki', 'wki', 'wikki'])('forgives the typo in %s', (query) => {
     expect(runSearch(query)).toMatchObject({ links: [{ keyword: 'wiki' }], isApproximate: true });
   });
 

@@ -1,16 +1,25 @@
 import { compareUseCounts } from '../filters.js';
+import { compareKeywords } from '../keywords.js';
+import { insertSorted } from '../sortedArrays.js';
 import { collapseWhitespace, foldText } from '../text.js';
 import { parseQuery } from './query.js';
+
+function compareEntries({ link: first }, { link: second }) {
+  return compareUseCounts(first, second) || compareKeywords(first, second);
+}
 
 function rankEntries(entries, keyword) {
   const exactMatches = [];
   const prefixMatches = [];
   const otherMatches = [];
-  for (const { link } of entries) {
-    if (!link.keyword.startsWith(keyword)) otherMatches.push(link);
-    else if (link.keyword === keyword) exactMatches.push(link);
-    else prefixMatches.push(link);
-  }
+  const initial = keyword[0];
+  entries.forEach((entry) => {
+    // Comparing initials first avoids reading most of the links.
+    if (entry.initial !== initial || !entry.link.keyword.startsWith(keyword))
+      otherMatches.push(entry.link);
+    else if (entry.link.keyword === keyword) exactMatches.push(entry.link);
+    else prefixMatches.push(entry.link);
+  });
   return exactMatches.concat(prefixMatches, otherMatches);
 }
 
@@ -22,16 +31,18 @@ export function createSearchIndex({ links, tags }) {
   const tagNamesById = new Map(tags.map((tag) => [tag.id, foldText(collapseWhitespace(tag.name))]));
   const tagNames = [...tagNamesById.values()];
 
-  // Entries are in use count order, so ranking a result needs no sort.
-  const allEntries = links
-    .slice()
-    .sort(compareUseCounts)
-    .map((link) => {
-      let text = `${link.keyword}\n${link.title}\n${link.description ?? ''}`;
-      for (const tagId of link.tagIds) text += `\n${tagNamesById.get(tagId) ?? ''}`;
-      return { link, text: foldText(text) };
+  function createEntry(link) {
+    let text = `${link.keyword}\n${link.title}\n${link.description ?? ''}`;
+    link.tagIds.forEach((tagId) => {
+      text += `\n${tagNamesById.get(tagId) ?? ''}`;
     });
-  let previous = { terms: [], entries: allEntries };
+    return { link, initial: link.keyword[0], text: foldText(text) };
+  }
+
+  // Entries are in use count order, so ranking a result needs no sort.
+  const allEntries = links.slice().sort(compareUseCounts).map(createEntry);
+  const emptySearch = { terms: [], entries: allEntries };
+  let previous = emptySearch;
 
   function findEntries(terms) {
     const isNarrower = previous.terms.every((term, index) => terms[index]?.includes(term));
@@ -65,5 +76,16 @@ export function createSearchIndex({ links, tags }) {
     };
   }
 
-  return { search };
+  /** Either link may be undefined, to only add or only remove. */
+  function replaceLink(oldLink, newLink) {
+    if (oldLink)
+      allEntries.splice(
+        allEntries.findIndex((entry) => entry.link === oldLink),
+        1,
+      );
+    if (newLink) insertSorted(allEntries, createEntry(newLink), compareEntries);
+    previous = emptySearch;
+  }
+
+  return { tags, search, replaceLink };
 }

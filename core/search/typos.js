@@ -19,16 +19,25 @@ const typoMatcher = new uFuzzy({
   intraRules: () => SINGLE_ERROR_RULES,
 });
 
+/** One typo changes at most two adjacent characters, so one side of the middle one is intact. */
+function listCandidates(links, needle) {
+  const middleIndex = Math.floor(needle.length / 2);
+  const prefix = needle.slice(0, middleIndex);
+  const suffix = needle.slice(middleIndex + 1);
+  return links.filter(({ keyword }) => keyword.includes(prefix) || keyword.includes(suffix));
+}
+
 /** Finds the links whose keyword contains `keyword` with at most one typo, closest length first. */
 export function findSimilarLinks(links, keyword) {
   // uFuzzy reads a leading hyphen as a negation.
   const needle = keyword.replace(/^-+/, '');
   if (needle.length < MIN_TYPO_LENGTH || !isValidKeyword(needle)) return [];
 
-  const keywords = links.map((link) => link.keyword);
+  const candidates = listCandidates(links, needle);
+  const keywords = candidates.map((link) => link.keyword);
   const getLengthDifference = (link) => Math.abs(link.keyword.length - needle.length);
   return (typoMatcher.filter(keywords, needle) ?? [])
-    .map((index) => links[index])
+    .map((index) => candidates[index])
     .sort(
       (first, second) =>
         getLengthDifference(first) - getLengthDifference(second) || compareUseCounts(first, second),
