@@ -21,7 +21,7 @@ export function BrowserCard() {
       <SettingsRow
         label="Open the setup guide"
         icon="open-in-new"
-        onPress={() => browser.openInBrowser(`${serverUrl}/app/browsers`)}
+        onPress={() => browser.openInBrowser(`${serverUrl}/app/settings/browser`)}
       />
     </SettingsCard>
   );
