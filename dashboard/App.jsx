@@ -7,7 +7,8 @@ export function App({ client, router }) {
   return (
     <ClientProvider client={client}>
       <Theme />
-      <RouterProvider router={router} />
+      {/* Without transitions, keys that follow a shortcut reach the page that it opened. */}
+      <RouterProvider router={router} useTransitions={false} />
       <Toasts />
     </ClientProvider>
   );

@@ -7,8 +7,14 @@ import { App } from './App.jsx';
 import { routes } from './routes.jsx';
 import { createBrowserClient } from './services/createBrowserClient.js';
 
+const basename = import.meta.env.BASE_URL;
+// The server also serves this page without the trailing slash, which the router would not match.
+if (`${location.pathname}/` === basename) {
+  history.replaceState(null, '', basename + location.search + location.hash);
+}
+
 const client = createBrowserClient();
-const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL });
+const router = createBrowserRouter(routes, { basename });
 
 client.start();
 createRoot(document.getElementById('root')).render(<App client={client} router={router} />);

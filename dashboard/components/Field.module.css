@@ -16,7 +16,8 @@
   background: var(--control-background);
 
   &:has(> :is(input, textarea, select):focus) {
-    outline: 2px solid var(--accent-text);
+    /* A warm accent would read as an error here. */
+    outline: 2px solid var(--primary-text);
     outline-offset: -1px;
   }
 

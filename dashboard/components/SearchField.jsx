@@ -1,6 +1,5 @@
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 import { useImperativeHandle, useRef } from 'react';
-import { useShortcut } from '../hooks/useShortcut.js';
 import { IconButton } from './Button.jsx';
 import { VERBATIM_INPUT_PROPS } from './Field.jsx';
 import { Icon } from './Icon.jsx';
@@ -10,10 +9,6 @@ import styles from './SearchField.module.css';
 export function SearchField({ ref, label, value, onChange, ...props }) {
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current, []);
-  useShortcut('/', () => {
-    inputRef.current.focus();
-    inputRef.current.select();
-  });
 
   function clearText() {
     onChange('');

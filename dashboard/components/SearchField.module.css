@@ -9,7 +9,7 @@
   background: var(--control-background);
 
   &:has(input:focus) {
-    outline: 1px solid var(--accent-text);
+    outline: 1px solid var(--accent);
     outline-offset: -1px;
   }
 

@@ -16,6 +16,7 @@
 
 .hint {
   max-width: 340px;
+  text-wrap: balance;
   margin-bottom: var(--spacing-sm);
 }
 

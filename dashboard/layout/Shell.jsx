@@ -1,5 +1,6 @@
+import clsx from 'clsx';
 import { useEffect, useRef, useState } from 'react';
-import { Outlet, useLocation, useNavigate } from 'react-router';
+import { Outlet, useLocation, useMatches, useNavigate } from 'react-router';
 import { Button } from '../components/index.js';
 import { useCanCreateNow } from '../hooks/useCanCreateNow.js';
 import { useShortcut } from '../hooks/useShortcut.js';
@@ -12,9 +13,18 @@ export function Shell() {
   const navigate = useNavigate();
   const { pathname } = useLocation();
   const canCreate = useCanCreateNow();
+  const hidesDock = useMatches().some(({ handle }) => handle?.hidesDock);
   const mainRef = useRef(null);
   const [areShortcutsShown, setAreShortcutsShown] = useState(false);
 
+  function focusSearch() {
+    const searchInput = mainRef.current.querySelector('[role="search"] input');
+    if (!searchInput) return navigate('/');
+    searchInput.focus();
+    return searchInput.select();
+  }
+
+  useShortcut('/', focusSearch);
   useShortcut('?', () => setAreShortcutsShown(true));
   useShortcut('n', canCreate && (() => navigate('/create')));
   useEffect(() => {
@@ -22,7 +32,7 @@ export function Shell() {
   }, [pathname]);
 
   return (
-    <div className={styles.shell}>
+    <div className={clsx(styles.shell, hidesDock && styles.withoutDock)}>
       <Button
         variant="primary"
         className={styles.skipButton}
@@ -34,7 +44,7 @@ export function Shell() {
       <main ref={mainRef} tabIndex={-1} className={styles.main}>
         <Outlet />
       </main>
-      <Dock />
+      {!hidesDock && <Dock />}
       {areShortcutsShown && <ShortcutsDialog onClose={() => setAreShortcutsShown(false)} />}
     </div>
   );

@@ -3,12 +3,17 @@
   height: 100dvh;
 }
 
+.withoutDock {
+  --dock-clearance: 0px;
+}
+
 .main {
   position: relative;
   flex: 1;
   overflow-y: auto;
   outline: 0;
-  scroll-padding-bottom: var(--dock-clearance);
+  /* A focused field keeps its label in view, and stays clear of the dock or a form's buttons. */
+  scroll-padding-block: 40px 96px;
 }
 
 .skipButton {

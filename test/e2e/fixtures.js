@@ -32,7 +32,7 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, use) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ ssoAccounts: [] });
       await use(server);
       await server.close();
     },

@@ -1,5 +1,5 @@
 const CONNECT_STEP =
-  "Open the extension's options, enter the server address below, and approve it.";
+  'In the extension, choose Connect, enter the server address below, and approve it.';
 
 /** For each browser, the steps that install the extension and that add the search engine, where it can. */
 export const BROWSERS = [

@@ -1,19 +1,13 @@
-import { useAccess, useClient, useLibraryState, useTags } from '@hopword/client/react';
-import { canCreateLink, FILTERS, formatCount, getFilter } from '@hopword/core';
-import { mdiPlus } from '@mdi/js';
+import { useClient } from '@hopword/client/react';
 import clsx from 'clsx';
+import { useRef } from 'react';
 import { flushSync } from 'react-dom';
-import {
-  Button,
-  Caption,
-  NavigationChips,
-  PageHeader,
-  RequireLibrary,
-} from '../../components/index.js';
+import { RequireLibrary } from '../../components/index.js';
 import { useLinkOpener } from '../../hooks/useLinkOpener.js';
 import { useShortcut } from '../../hooks/useShortcut.js';
 import { getLibraryPath } from '../../utils/paths.js';
 import { EmptyList } from './components/EmptyList.jsx';
+import { FilterChips, LibraryHeader } from './components/LibraryHeader.jsx';
 import { LibrarySearchField } from './components/LibrarySearchField.jsx';
 import { LinkDetailsPanel } from './components/LinkDetailsPanel.jsx';
 import { LinkList } from './components/LinkList.jsx';
@@ -24,52 +18,26 @@ import { useLinkShortcuts } from './hooks/useLinkShortcuts.js';
 import { useSelection } from './hooks/useSelection.js';
 import styles from './index.module.css';
 
-function LibraryHeader({ view, results }) {
-  const access = useAccess();
-  const isReady = useLibraryState((state) => state.status === 'ready');
-  const tagName = useTags().find(({ id }) => id === view.tagId)?.name ?? 'Tag';
-  const filterItems = FILTERS.map(({ id, label }) => ({
-    label,
-    to: getLibraryPath({ filterId: id }),
-    isCurrent: id === view.filterId,
-  }));
-  return (
-    <>
-      <PageHeader
-        title={access.workspace.name}
-        section={view.tagId ? tagName : getFilter(view.filterId).label}
-      >
-        <Caption role="status" className={styles.count}>
-          {isReady && formatCount(results.links.length, results.isSearching ? 'result' : 'link')}
-        </Caption>
-        {canCreateLink(access) && (
-          <Button
-            variant="primary"
-            icon={mdiPlus}
-            to="/create"
-            title="Create link (N)"
-            requiresConnection
-            className={styles.createButton}
-          >
-            <span>Create link</span>
-          </Button>
-        )}
-      </PageHeader>
-      <NavigationChips label="Filters" items={filterItems} className={styles.filters} />
-    </>
-  );
-}
-
 export function LibraryPage() {
   const { settings } = useClient();
   const { openGoPath } = useLinkOpener();
+  const searchRef = useRef(null);
   const { view, setQuery, showDetails } = useLibraryView();
   const results = useLibraryResults(view);
   const listKey = getLibraryPath({ ...view, linkId: null });
   const selection = useSelection(results.links, listKey, view.linkId);
   const { selectedIndex, selectedLink, selectIndex, focusSelectedRow } = selection;
 
-  const recordSearch = () => settings.addRecentSearch(view.query);
+  function repeatSearch(query) {
+    setQuery(query);
+    searchRef.current.focus();
+  }
+
+  function handleRowOpened({ nativeEvent }) {
+    settings.addRecentSearch(view.query);
+    // Whatever the user types on coming back is the next search, not a shortcut.
+    if (nativeEvent.pointerType === 'mouse') searchRef.current.select();
+  }
 
   async function closeDetails() {
     await showDetails(null);
@@ -92,7 +60,8 @@ export function LibraryPage() {
   };
 
   function openSelectedLink() {
-    recordSearch();
+    settings.addRecentSearch(view.query);
+    searchRef.current.select();
     openGoPath(results.getGoPath(selectedLink));
   }
 
@@ -104,8 +73,9 @@ export function LibraryPage() {
   return (
     <div className={clsx(styles.page, view.linkId && styles.withDetails)}>
       <div className={styles.library}>
-        <LibraryHeader view={view} results={results} />
+        <LibraryHeader view={view} linkCount={results.scopeCount} />
         <LibrarySearchField
+          ref={searchRef}
           query={view.query}
           freeKeyword={results.search.freeKeyword}
           selectedLink={selectedLink}
@@ -118,14 +88,17 @@ export function LibraryPage() {
         {results.isSearching ? (
           <SearchSuggestions view={view} results={results} />
         ) : (
-          <RecentSearches onSelect={setQuery} />
+          <>
+            <FilterChips view={view} />
+            <RecentSearches onSelect={repeatSearch} />
+          </>
         )}
         {results.links.length > 0 ? (
           <LinkList
             results={results}
             selection={selection}
             detailsLinkId={view.linkId}
-            onOpened={recordSearch}
+            onOpened={handleRowOpened}
             onToggleDetails={toggleDetails}
           />
         ) : (

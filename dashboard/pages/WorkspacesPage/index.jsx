@@ -14,6 +14,7 @@ import {
 } from '../../components/index.js';
 import { getNextUrl } from '../../utils/nextUrl.js';
 import { getRoleLabel } from '../../utils/roles.js';
+import { DeleteAccountButton } from '../AccountPage/components/DeleteAccountButton.jsx';
 import { CreateWorkspaceForm } from './components/CreateWorkspaceForm.jsx';
 import { InvitationList } from './components/InvitationList.jsx';
 import styles from './index.module.css';
@@ -99,6 +100,8 @@ export function WorkspacesPage({ children }) {
         <Button variant="link" isCompact onClick={() => toasts.runAction(auth.signOut)}>
           Sign out
         </Button>
+        {/* Account settings are inside a workspace. */}
+        {workspaces.length === 0 && <DeleteAccountButton variant="ghost" isCompact />}
       </footer>
     </StandalonePage>
   );

@@ -9,6 +9,7 @@ import { getLinkCellId } from './LinkRow.jsx';
 
 /** The search field as a combobox: the focus stays in it while the arrows move through the list. */
 export function LibrarySearchField({
+  ref,
   query,
   freeKeyword,
   selectedLink,
@@ -43,6 +44,7 @@ export function LibrarySearchField({
 
   return (
     <SearchField
+      ref={ref}
       label="Search go links"
       value={query}
       autoFocus={hasAutoFocus && !isMobile}

@@ -71,7 +71,7 @@ function ManagementButtons({ link, onDeleted }) {
       {canPin && (
         <Button
           icon={link.pinned ? mdiPinOffOutline : mdiPinOutline}
-          title="Pinned links come first for everyone (P)"
+          title="Pinned links come first for everyone (Shift+P)"
           requiresConnection
           onClick={() => actions.togglePinned(link)}
         >
@@ -81,7 +81,7 @@ function ManagementButtons({ link, onDeleted }) {
       {canLock && (
         <Button
           icon={link.locked ? mdiLockOpenVariantOutline : mdiLockOutline}
-          title="Only admins can change a locked link (L)"
+          title="Only admins can change a locked link (Shift+L)"
           requiresConnection
           onClick={() => actions.toggleLocked(link)}
         >

@@ -40,10 +40,10 @@ export function LinkList({ results, selection, detailsLinkId, onOpened, onToggle
   }, [selectedRowRef, requestedSelection, hasRows]);
 
   // Handling these clicks here keeps the props of the memoized rows stable.
-  function handleRowClick({ target }, index) {
+  function handleRowClick(event, index) {
     selectIndex(index);
-    if (target.closest('a')) onOpened();
-    if (target.closest('[aria-expanded]')) onToggleDetails(links[index]);
+    if (event.target.closest('a')) onOpened(event);
+    if (event.target.closest('[aria-expanded]')) onToggleDetails(links[index]);
   }
 
   function renderRow({ index, start, size }) {

@@ -1,4 +1,5 @@
 import { useClient, useSettings, useTagCounts } from '@hopword/client/react';
+import { formatCount } from '@hopword/core';
 import { mdiHistory, mdiMagnify, mdiPlus, mdiPound } from '@mdi/js';
 import { Button, Chip, ChipRow, SectionLabel } from '../../../components/index.js';
 import { useCanCreateNow } from '../../../hooks/useCanCreateNow.js';
@@ -36,9 +37,9 @@ export function SearchSuggestions({ view, results: { search, links, hiddenMatchC
   const linkCounts = useTagCounts();
   return (
     <ChipRow isScrollable className={styles.row}>
-      {links.length > 0 && (
-        <SectionLabel>{search.isApproximate ? 'Did you mean' : 'Results'}</SectionLabel>
-      )}
+      <SectionLabel as="p" role="status" className={styles.resultCount}>
+        {formatCount(links.length, search.isApproximate ? 'similar keyword' : 'result')}
+      </SectionLabel>
       {hiddenMatchCount > 0 && (
         <Chip icon={mdiMagnify} to={getLibraryPath({ query: view.query })}>
           {hiddenMatchCount.toLocaleString()} more in All

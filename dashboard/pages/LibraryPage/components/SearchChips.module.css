@@ -3,3 +3,7 @@
   height: 46px;
   overflow-y: hidden;
 }
+
+.resultCount {
+  margin-right: auto;
+}

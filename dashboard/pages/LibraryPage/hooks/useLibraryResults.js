@@ -27,6 +27,7 @@ export function useLibraryResults({ filterId, tagId, query }) {
     search,
     isSearching,
     links: isSearching ? matchingLinks : scopeLinks,
+    scopeCount: scopeLinks.length,
     hiddenMatchCount: search.links.length - matchingLinks.length,
     /** The link that the query resolves to opens with the rest of the query, as in `jira/OPS-12`. */
     getGoPath: (link) => (link.id === search.resolution?.link.id ? typedGoPath : link.keyword),

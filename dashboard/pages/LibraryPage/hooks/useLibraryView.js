@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useLocation, useNavigate, useNavigationType } from 'react-router';
+import { useHref, useLocation, useNavigate, useNavigationType } from 'react-router';
 import { getLibraryPath, parseLibraryView } from '../../../utils/paths.js';
 
 // Browsers throttle history updates, so the URL is not rewritten for each keystroke.
@@ -9,6 +9,7 @@ const URL_UPDATE_DELAY_MS = 300;
 export function useLibraryView() {
   const navigate = useNavigate();
   const { key, search } = useLocation();
+  const renderedHref = useHref(`/${search}`);
   const navigationType = useNavigationType();
   const urlView = parseLibraryView(search);
   const [query, setQuery] = useState(urlView.query);
@@ -23,9 +24,13 @@ export function useLibraryView() {
   const pendingPath = query === urlView.query ? null : getLibraryPath(view);
   useEffect(() => {
     if (!pendingPath) return undefined;
-    const timer = setTimeout(navigate, URL_UPDATE_DELAY_MS, pendingPath, { replace: true });
+    const timer = setTimeout(() => {
+      // A navigation changes the address before React renders it, and must not be overwritten.
+      const isCurrent = window.location.pathname + window.location.search === renderedHref;
+      if (isCurrent) navigate(pendingPath, { replace: true });
+    }, URL_UPDATE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [navigate, pendingPath]);
+  }, [navigate, pendingPath, renderedHref]);
 
   /** Opens a link's details, or with null closes them. Only opening them adds a history entry. */
   function showDetails(linkId) {

@@ -46,7 +46,8 @@ export function useLinkShortcuts({ onToggleDetails, onDeleted }) {
   useLinkShortcut('c', useLinkOpener().copyAddress);
   useLinkShortcut('f', guardWrite(actions.toggleFavorite));
   useLinkShortcut('e', guardWrite(editLink, 'canEdit'));
-  useLinkShortcut('p', guardWrite(actions.togglePinned, 'canPin'));
-  useLinkShortcut('l', guardWrite(actions.toggleLocked, 'canLock'));
+  // These two change the link for the whole team and have no undo, so they take Shift.
+  useLinkShortcut('P', guardWrite(actions.togglePinned, 'canPin'));
+  useLinkShortcut('L', guardWrite(actions.toggleLocked, 'canLock'));
   useLinkShortcut('Delete', guardWrite(deleteLink, 'canDelete'));
 }

@@ -15,6 +15,7 @@ import {
 } from '../../../components/index.js';
 import { getLibraryPath, parseLibraryView } from '../../../utils/paths.js';
 import { KeywordField, UrlField, UrlTemplateField } from './LinkFields.jsx';
+import styles from './LinkForm.module.css';
 import { TagPicker } from './TagPicker.jsx';
 
 function AliasSwitch({ form }) {
@@ -83,13 +84,15 @@ export function LinkForm({ link, initialValues }) {
       />
       <TagPicker selection={tagSelection} />
       <UrlTemplateField form={form} />
-      <SaveError form={form} />
-      <ButtonRow>
-        <SubmitButton form={form} requiresConnection>
-          Save link
-        </SubmitButton>
-        <Button to={getLibraryPath(libraryView)}>Cancel</Button>
-      </ButtonRow>
+      <div className={styles.footer}>
+        <SaveError form={form} />
+        <ButtonRow>
+          <SubmitButton form={form} requiresConnection>
+            Save link
+          </SubmitButton>
+          <Button to={getLibraryPath(libraryView)}>Cancel</Button>
+        </ButtonRow>
+      </div>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </Form>
   );

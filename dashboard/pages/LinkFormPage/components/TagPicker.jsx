@@ -1,3 +1,4 @@
+import { findByName } from '@hopword/core';
 import { mdiClose, mdiPlus, mdiPound } from '@mdi/js';
 import { useId, useState } from 'react';
 import { Chip, Field, Icon } from '../../../components/index.js';
@@ -5,16 +6,22 @@ import styles from './TagPicker.module.css';
 
 const MAX_SUGGESTIONS = 6;
 
+/** The tag with exactly the typed name comes first, and the offer to add one comes last. */
+function listOptions({ query, suggestedTags, newName }) {
+  const exactTag = findByName(suggestedTags, query);
+  const tags = exactTag
+    ? [exactTag, ...suggestedTags.filter((tag) => tag !== exactTag)]
+    : suggestedTags;
+  return tags.slice(0, MAX_SUGGESTIONS).concat(newName ? { name: newName } : []);
+}
+
 /** A combobox that searches or adds tags. `selection` comes from `useTagSelection`. */
 export function TagPicker({ selection }) {
-  const { query, selectedTags, suggestedTags, newName, error } = selection;
+  const { query, selectedTags, error } = selection;
   const listId = useId();
   const [isOpen, setIsOpen] = useState(false);
   const [activeIndex, setActiveIndex] = useState(0);
-  const options = [
-    ...suggestedTags.slice(0, MAX_SUGGESTIONS),
-    ...(newName ? [{ name: newName }] : []),
-  ];
+  const options = listOptions(selection);
   const activeOption = isOpen && options[activeIndex];
 
   function setListOpen(isListOpen) {
