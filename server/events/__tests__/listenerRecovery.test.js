@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   connectEventSocket,
   createTestLink,
@@ -67,5 +67,19 @@ describe('while the database is unavailable, a process', () => {
     client.sendMessage({ type: 'auth', accessToken: admin.accessToken });
 
     expect(await client.waitForClose()).toBe(1013);
+  });
+});
+
+describe('after a failed read of the changes, a process', () => {
+  it('reads them again without a further notification', async () => {
+    const { workspace, admin } = await createTestTeam(server);
+    const db = createDatabase(server.databaseUrl, { poolSize: 2 });
+    onTestFinished(() => closeDatabase(db));
+    const client = await subscribeToEvents(await startTestHub({ ...server, db }), admin, workspace);
+    vi.spyOn(db.$client, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
+
+    const link = await createTestLink(server, admin, workspace);
+
+    expect((await client.waitForEvent('link.updated')).link).toEqual(link);
   });
 });

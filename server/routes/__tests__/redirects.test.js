@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createTestCookieSession,
   createTestExtensionToken,
@@ -190,5 +190,14 @@ describe('the host go', () => {
     });
 
     expect(headers.location).toBe(`${server.url}/go/wiki?a`);
+  });
+
+  it('is served like any other when it is the host of PUBLIC_URL', async () => {
+    const goServer = await startTestServer({ env: { PUBLIC_URL: 'http://go' } });
+    onTestFinished(goServer.close);
+
+    const { status } = await sendRawRequest(goServer, '/health', { headers: { Host: 'go' } });
+
+    expect(status).toBe(200);
   });
 });
