@@ -76,27 +76,41 @@ describe('createVisitRecorder', () => {
 
     expect(await listUseCounts(workspace)).toEqual([1]);
   });
+});
 
-  it('does not deadlock with other processes or with a bulk restamp', async () => {
-    const roundCount = 10;
-    const { workspace, admin, teamLinks } = await createTeamWithLinks(300);
-    const visitLinks = (visitedLinks) =>
-      Promise.all(
-        visitedLinks.map((link) => buildVisit(admin, link)).map(createVisitRecorder(database.db)),
-      );
+describe('the lock order that prevents deadlocks', () => {
+  function recordVisits({ admin, teamLinks }) {
+    const visits = teamLinks.map((link) => buildVisit(admin, link));
+    return Promise.all(visits.map(createVisitRecorder(database.db)));
+  }
 
-    const queries = await recordQueries(async () => {
-      for (let round = 0; round < roundCount; round += 1) {
-        await Promise.all([
-          database.db.transaction((tx) => restampCreatorLinks(tx, admin.id)),
-          visitLinks(teamLinks),
-          visitLinks(teamLinks.toReversed()),
-        ]);
-      }
+  function restampAdminLinks({ admin }) {
+    return database.db.transaction((tx) => restampCreatorLinks(tx, admin.id));
+  }
+
+  it.each([
+    ['a batch of visits', recordVisits],
+    ['a bulk restamp', restampAdminLinks],
+  ])('is by link id for %s', async (_name, writeLinks) => {
+    const team = await createTeamWithLinks(20);
+    const upperIds = team.teamLinks
+      .map(({ id }) => id)
+      .sort()
+      .slice(10);
+
+    let pendingWrite;
+    const unlockedLinks = await database.db.transaction(async (tx) => {
+      await tx.select().from(links).where(eq(links.id, upperIds[0])).for('update');
+      pendingWrite = writeLinks(team);
+      await waitForBlockedQuery(database);
+      return tx
+        .select()
+        .from(links)
+        .where(eq(links.workspaceId, team.workspace.id))
+        .for('update', { skipLocked: true });
     });
+    await pendingWrite;
 
-    // A batch that lost a deadlock would be retried visit by visit.
-    expect(queries.filter((query) => query.includes('link_visits'))).toHaveLength(2 * roundCount);
-    expect(new Set(await listUseCounts(workspace))).toEqual(new Set([2 * roundCount]));
+    expect(unlockedLinks.map(({ id }) => id).sort()).toEqual(upperIds);
   });
 });
