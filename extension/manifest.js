@@ -1,4 +1,9 @@
-import { GO_ORIGIN_PATTERN, listSearchOriginPatterns, REDIRECT_PAGE } from './utils/goRequests.js';
+import {
+  GO_ORIGIN_PATTERN,
+  INTERCEPT_PATH,
+  listSearchOriginPatterns,
+  REDIRECT_PAGE,
+} from './utils/goRequests.js';
 
 const ICONS = Object.fromEntries([16, 32, 48, 128, 256].map((size) => [size, `icon-${size}.png`]));
 const COMMON_PERMISSIONS = ['activeTab', 'alarms', 'storage'];
@@ -35,6 +40,9 @@ const FIELDS_BY_TARGET = {
     minimum_chrome_version: '120',
     permissions: [...STORED_ACCOUNT_PERMISSIONS, 'declarativeNetRequestWithHostAccess'],
     background: { service_worker: 'background.js' },
+    web_accessible_resources: [
+      { resources: [REDIRECT_PAGE, `${INTERCEPT_PATH}*`], matches: ['<all_urls>'] },
+    ],
     // In the default mode, an incognito tab cannot load the redirect page.
     incognito: 'split',
   },

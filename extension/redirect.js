@@ -1,4 +1,4 @@
-// Every go link in Chrome passes through this script, so it loads React only to show a notice.
+// Address-bar suggestions open through this page, so it loads React only to show a notice.
 import { getRequestedGoPath, getRequestUrl } from './utils/goRequests.js';
 import { sendMessage } from './utils/sendMessage.js';
 

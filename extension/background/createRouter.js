@@ -44,7 +44,7 @@ export function createRouter({ browser, account }) {
   async function routeGoPath(goPath) {
     const session = await account.getSession();
     if (!session) return signedOutRoute;
-    if (goPath === '') return { status: 'redirect', url: `${session.serverUrl}/app/` };
+    if (!goPath) return { status: 'redirect', url: `${session.serverUrl}/app/` };
     try {
       return await findRoute(session, goPath);
     } catch (error) {

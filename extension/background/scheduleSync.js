@@ -9,7 +9,8 @@ export function scheduleSync({ browser, account }) {
     const session = await account.getSession();
     if (!session) return;
     await session.flushVisits();
-    if (await session.checkForChanges()) await session.pullLibrary();
+    const { hasChanges } = await session.checkForChanges();
+    if (hasChanges) await session.pullLibrary();
   }
 
   async function ensureAlarm() {

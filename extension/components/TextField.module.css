@@ -14,12 +14,13 @@
   background: var(--control-background);
 
   &:has(input:focus) {
-    outline: 2px solid var(--accent-text);
+    outline: 2px solid var(--accent);
     outline-offset: -2px;
   }
 
-  &:has([aria-invalid='true']) {
+  &:has(input[aria-invalid='true']) {
     box-shadow: inset 0 0 0 1px var(--error-text);
+    outline-color: var(--error-text);
   }
 
   & input {

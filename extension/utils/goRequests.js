@@ -2,6 +2,8 @@ import { getGoPath, splitOnce, stripGoPrefix } from '@hopword/core';
 
 export const GO_ORIGIN_PATTERN = '*://go/*';
 export const REDIRECT_PAGE = 'redirect.html';
+/** Chrome rewrites a request for a go link to this path, followed by the request's URL. */
+export const INTERCEPT_PATH = 'intercept/';
 
 // Safari picks Google's host by region. Chrome and Firefox always use www.google.com.
 const GOOGLE_REGIONS = 'ca ch co.in co.jp co.uk com.au com.br com.mx de es fr ie it nl pl se';

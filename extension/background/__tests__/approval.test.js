@@ -47,6 +47,16 @@ it('does not let a content script read links', async () => {
   );
 });
 
+it("clears its cache after Chrome's incognito instance removed the connection", async () => {
+  const { browser, restart, cacheBackend } = await startConnectedExtension();
+  await browser.storage.local.remove(Object.keys(browser.storage.local.values));
+  restart();
+
+  await browser.alarms.onAlarm.emit();
+
+  await expect.poll(cacheBackend.getAllKeys).toEqual([]);
+});
+
 it('disconnects while the server is unreachable', async () => {
   const { browser, network, cacheBackend } = await startConnectedExtension();
   network.state = 'refusing';

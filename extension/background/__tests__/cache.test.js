@@ -58,6 +58,36 @@ it.each([
   expect(await requestUrl('http://go/wiki')).toBe(NEW_URL);
 });
 
+it('stores an edit that a check found, for use offline', async () => {
+  const { requestUrl, network, cacheBackend, editWiki } = await startConnectedExtension();
+  const multiSet = vi.spyOn(cacheBackend, 'multiSet');
+  await editWiki();
+  expireCache();
+  await requestUrl('http://go/wiki');
+
+  await waitUntil(() => multiSet.mock.calls.flat(2).some(([key]) => key.includes('/shards/')));
+  network.state = 'refusing';
+
+  expect(await requestUrl('http://go/wiki')).toBe(NEW_URL);
+});
+
+it('forgets the old keyword of a link that was renamed elsewhere', async () => {
+  const { requestUrl, callApi, wiki, getCreateUrl } = await startConnectedExtension();
+  await callApi('PATCH', `/links/${wiki.id}`, { keyword: 'docs', updatedAt: wiki.updatedAt });
+  expireCache();
+
+  expect(await requestUrl('http://go/wiki')).toBe(getCreateUrl('wiki'));
+  expect(await requestUrl('http://go/docs')).toBe(WIKI_URL);
+});
+
+it('pulls the library again after the browser evicts the cache', async () => {
+  const { requestUrl, restart, cacheBackend } = await startConnectedExtension();
+  await cacheBackend.multiRemove(await cacheBackend.getAllKeys());
+  restart();
+
+  expect(await requestUrl('http://go/wiki')).toBe(WIKI_URL);
+});
+
 it('opens Create for a link that was deleted elsewhere', async () => {
   const { requestUrl, callApi, wiki, getCreateUrl } = await startConnectedExtension();
   await callApi('DELETE', `/links/${wiki.id}`);

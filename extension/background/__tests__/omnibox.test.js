@@ -15,7 +15,8 @@ it('suggests matching links as plain text in Firefox', async () => {
 });
 
 it('escapes a title for XML in Chrome', async () => {
-  const { browser } = await startConnectedExtension({ target: 'chrome', start: startChrome });
+  const start = (services) => startChrome({ ...services, serviceWorker: new EventTarget() });
+  const { browser } = await startConnectedExtension({ target: 'chrome', start });
 
   expect(await listSuggestions(browser, 'wi')).toMatchObject([
     { description: 'go/wiki – R&amp;D &lt;wiki&gt;' },

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { serializeCachedLinks } from '@hopword/client';
 import { waitUntil } from '../../../test/helpers/index.js';
 import { startSafari } from '../safari/startSafari.js';
 import { createFakeBrowser, TAB_ID } from './createFakeBrowser.js';
@@ -17,12 +18,11 @@ function createFakePhone({ serverUrl, admin, workspace, token, callApi }) {
   };
 
   async function writeContainer() {
-    const page = await callApi('GET', `/workspaces/${workspace.id}/links`);
-    const links = page.links.map(({ id, keyword, url, urlTemplate, title }) => {
-      return { id, keyword, url, urlTemplate, title, favorite: true, lastVisitedAt: null };
+    const { links, cursor } = await callApi('GET', `/workspaces/${workspace.id}/links`);
+    phone.linksText = await serializeCachedLinks({
+      header: { ...scope, cursor, syncedAt: new Date().toISOString() },
+      state: { links, favoriteIds: new Set(links.map((link) => link.id)), recentVisits: [] },
     });
-    const syncedAt = new Date().toISOString();
-    phone.linksText = JSON.stringify({ ...scope, cursor: page.cursor, syncedAt, links });
   }
 
   function readLinks({ knownDigest }) {

@@ -1,4 +1,9 @@
 import { createIndexedDbBackend } from '../storageBackends.js';
 import { startChrome } from './startChrome.js';
 
-startChrome({ browser: chrome, cacheBackend: createIndexedDbBackend(), httpAdapter: 'fetch' });
+startChrome({
+  browser: chrome,
+  serviceWorker: self,
+  cacheBackend: createIndexedDbBackend(),
+  httpAdapter: 'fetch',
+});

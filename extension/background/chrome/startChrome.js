@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { getRedirectPageUrl, getSearchUrlPattern, SEARCH_ENGINES } from '../../utils/goRequests.js';
+import { getSearchUrlPattern, INTERCEPT_PATH, SEARCH_ENGINES } from '../../utils/goRequests.js';
 import { listenToOmnibox } from '../listenToOmnibox.js';
 import { startWithStoredAccount } from '../startWithStoredAccount.js';
 
@@ -12,7 +12,7 @@ async function installRedirectRules(browser) {
       requestDomains: engine.hosts.map((host) => host.replace('*.', '')),
     })),
   ];
-  const redirect = { regexSubstitution: getRedirectPageUrl(browser, '\\0') };
+  const redirect = { regexSubstitution: `${browser.runtime.getURL(INTERCEPT_PATH)}\\0` };
   const oldRules = await browser.declarativeNetRequest.getDynamicRules();
   await browser.declarativeNetRequest.updateDynamicRules({
     removeRuleIds: oldRules.map((rule) => rule.id),
@@ -37,8 +37,24 @@ async function visitGoHost({ tabs }) {
   await tabs.remove(id);
 }
 
-export function startChrome({ browser, ...services }) {
-  const { account } = startWithStoredAccount({ browser, browserName: 'Chrome', ...services });
+/** Answers the rules' target with an HTTP redirect, which loads no page and adds no history entry. */
+function serveInterceptedRequests({ browser, serviceWorker, router }) {
+  const urlPrefix = browser.runtime.getURL(INTERCEPT_PATH);
+  serviceWorker.addEventListener('fetch', (event) => {
+    const { url, destination } = event.request;
+    // A site could otherwise use a frame to observe where a keyword leads.
+    if (!url.startsWith(urlPrefix) || destination !== 'document') return;
+    event.respondWith(router.getTargetUrl(url.slice(urlPrefix.length)).then(Response.redirect));
+  });
+}
+
+export function startChrome({ browser, serviceWorker, ...services }) {
+  const { account, router } = startWithStoredAccount({
+    browser,
+    browserName: 'Chrome',
+    ...services,
+  });
+  serveInterceptedRequests({ browser, serviceWorker, router });
   // Chrome parses a suggestion's description as XML.
   listenToOmnibox({ browser, account, escapeDescription: escapeHtml });
 

@@ -18,16 +18,22 @@ export function createCacheSync({ api, workspaceId, openLibrary, keywordCache })
     return library;
   }
 
-  /** Resolves to whether the server has changes, without loading the library. */
+  /**
+   * Asks the server for one page without loading the library. Resolves to `{ hasChanges, records }`,
+   * where `records` is all that changed after the keyword cache, or null when that takes a pull.
+   */
   async function checkForChanges() {
     const syncedAtMs = Date.now();
     const cursor = (await keywordCache.loadStatus())?.cursor;
-    if (!cursor || (await api.pullChanges(workspaceId, cursor)).cursor !== cursor) return true;
+    const page = cursor && (await api.pullChanges(workspaceId, cursor));
+    if (!page || page.reset || page.hasMore) return { hasChanges: true, records: null };
+    if (page.cursor !== cursor) return { hasChanges: true, records: page.links };
+
     await runExclusively(async () => {
       const storedStatus = await keywordCache.loadStatus();
       if (storedStatus?.cursor === cursor) await keywordCache.saveStatus({ cursor, syncedAtMs });
     });
-    return false;
+    return { hasChanges: false, records: [] };
   }
 
   return { pullLibrary, checkForChanges };

@@ -31,10 +31,19 @@ export function createKeywordCache({ storage, keyPrefix }) {
     return status;
   }
 
-  async function loadLinks(lookupKeys) {
-    const shardKeys = new Set(lookupKeys.map((lookupKey) => getShardKey(getShardIndex(lookupKey))));
-    const links = (await storage.read([...shardKeys])).flatMap((shard) => shard ?? []);
-    return links.filter((link) => lookupKeys.includes(getLookupKey(link.keyword)));
+  /** `changedRecords`, the GoLinks and Tombstones after the cursor, override the stored links. */
+  function resolveKeyword(goPath, changedRecords = []) {
+    async function loadLinks(lookupKeys) {
+      const shardKeys = new Set(lookupKeys.map(getShardIndex).map(getShardKey));
+      const storedLinks = (await storage.read([...shardKeys])).flatMap((shard) => shard ?? []);
+      const recordsById = new Map(
+        [...storedLinks, ...changedRecords].map((record) => [record.id, record]),
+      );
+      return [...recordsById.values()].filter(
+        (record) => !record.deletedAt && lookupKeys.includes(getLookupKey(record.keyword)),
+      );
+    }
+    return resolveKeywordWithLoader(loadLinks, goPath);
   }
 
   async function writeValues(valuesByKey) {
@@ -43,7 +52,7 @@ export function createKeywordCache({ storage, keyPrefix }) {
 
   return {
     loadStatus,
-    resolveKeyword: (goPath) => resolveKeywordWithLoader(loadLinks, goPath),
+    resolveKeyword,
     saveStatus: (status) => writeValues({ [statusKey]: status }),
 
     /** One write holds the links and their status, so that the two cannot disagree. */

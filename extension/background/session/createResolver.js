@@ -4,6 +4,8 @@ import pTimeout from 'p-timeout';
 const MAX_CACHE_AGE_MS = 60_000;
 const CHECK_TIMEOUT_MS = 1_500;
 const PULL_TIMEOUT_MS = 5_000;
+// Loading the library blocks the thread, so a pull that no redirect awaits lets it finish first.
+const DEFERRED_PULL_DELAY_MS = 1_000;
 
 function isFresh(status) {
   const ageMs = Date.now() - status?.syncedAtMs;
@@ -23,20 +25,27 @@ function waitAtMost(promise, timeoutMs) {
 export function createResolver({ keywordCache, cacheSync }) {
   const { pullLibrary, checkForChanges } = cacheSync;
 
-  /** Resolves to the pulled library if the server reports changes in time. */
-  async function pullIfChanged() {
-    const check = checkForChanges().catch(rethrowUnexpectedError);
-    const pull = check
-      .then((hasChanges) => (hasChanges ? pullLibrary() : null))
+  async function resolveWithChanges(goPath, { hasChanges, records }) {
+    if (!records) return (await pullLibrary()).resolveKeyword(goPath);
+    if (hasChanges)
+      setTimeout(() => pullLibrary().catch(rethrowUnexpectedError), DEFERRED_PULL_DELAY_MS);
+    return keywordCache.resolveKeyword(goPath, records);
+  }
+
+  /** Resolves to undefined when the server does not answer in time. */
+  async function confirmResolution(goPath) {
+    const check = checkForChanges();
+    const resolution = check
+      .then((changes) => resolveWithChanges(goPath, changes))
       .catch(rethrowUnexpectedError);
-    return (await waitAtMost(check, CHECK_TIMEOUT_MS)) ? waitAtMost(pull, PULL_TIMEOUT_MS) : null;
+    const hasAnswered = await waitAtMost(check.catch(rethrowUnexpectedError), CHECK_TIMEOUT_MS);
+    return hasAnswered && waitAtMost(resolution, PULL_TIMEOUT_MS);
   }
 
   return async function resolveGoPath(goPath) {
     const status = await keywordCache.loadStatus();
     const resolution = await keywordCache.resolveKeyword(goPath);
-    if (resolution.status !== 'found') return (await pullLibrary()).resolveKeyword(goPath);
-    if (isFresh(status)) return resolution;
-    return (await pullIfChanged())?.resolveKeyword(goPath) ?? resolution;
+    if (resolution.status !== 'found') return resolveWithChanges(goPath, await checkForChanges());
+    return isFresh(status) ? resolution : ((await confirmResolution(goPath)) ?? resolution);
   };
 }

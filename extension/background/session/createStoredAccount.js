@@ -23,8 +23,8 @@ export function createStoredAccount({ storage, cacheStorage, httpAdapter }) {
   /** Reads the connection every time, because Chrome's incognito instance can change it too. */
   async function getSession() {
     const [connection] = await storage.read([CONNECTION_KEY]);
-    if (current && current.accessToken !== connection?.accessToken) {
-      current.session.close();
+    if (!connection || (current && current.accessToken !== connection.accessToken)) {
+      current?.session.close();
       current = null;
       cacheStorage.removeByPrefix(ACCOUNT_PREFIX);
     }

@@ -21,7 +21,7 @@ function moveFocus(event) {
   const offset = FOCUS_OFFSETS_BY_KEY[event.key];
   if (!offset) return;
   event.preventDefault();
-  const targets = [...event.currentTarget.querySelectorAll('input, li > button')];
+  const targets = [...event.currentTarget.querySelectorAll('input, li > button:enabled')];
   targets[targets.indexOf(event.target) + offset]?.focus();
 }
 

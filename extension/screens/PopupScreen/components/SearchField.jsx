@@ -19,7 +19,8 @@ export function SearchField({ placeholder, query, onChange, onSubmit }) {
           placeholder={placeholder}
           enterKeyHint="go"
           autoComplete="off"
-          autoFocus
+          // A phone's keyboard would cover the page's links.
+          autoFocus={!matchMedia('(pointer: coarse)').matches}
           value={query}
           onChange={(event) => onChange(event.target.value)}
           {...VERBATIM_INPUT_PROPS}
