@@ -14,6 +14,8 @@ export const browser = {
   openUniversalLink: (url) => Linking.openURL(url),
 
   async openInBrowser(url) {
-    await WebBrowser.openBrowserAsync(url, { browserPackage: await findBrowserPackage() });
+    // Both platforms' in-app browsers refuse a scheme that is not lowercase.
+    const browserUrl = url.replace(/^https?:/i, (scheme) => scheme.toLowerCase());
+    await WebBrowser.openBrowserAsync(browserUrl, { browserPackage: await findBrowserPackage() });
   },
 };

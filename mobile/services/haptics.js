@@ -1,5 +1,10 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export const haptics = {
-  playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  // On Android, `impactAsync` drives the vibrator directly instead of using the system's feedback.
+  playImpact: () =>
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
 };
