@@ -14,8 +14,8 @@ function getLinkProps(url, accessibilityLabel) {
   return { clickAction: 'OPEN_URI', clickActionData: { uri: url }, accessibilityLabel };
 }
 
-function Label({ text, style }) {
-  return <TextWidget text={text} maxLines={1} truncate="END" style={style} />;
+function Label(props) {
+  return <TextWidget maxLines={1} truncate="END" {...props} />;
 }
 
 function ActionButton({ name, content, colors }) {
@@ -30,6 +30,7 @@ function ActionButton({ name, content, colors }) {
   );
 }
 
+/** Its two lines fill the card, so a larger font scale would clip the second. */
 function Suggestion({ suggestion, hasTile, styles }) {
   const { label, title, letter, color, url } = suggestion;
   return (
@@ -40,8 +41,8 @@ function Suggestion({ suggestion, hasTile, styles }) {
         </FlexWidget>
       )}
       <FlexWidget style={styles.cardText}>
-        <Label text={label} style={styles.keyword} />
-        <Label text={title} style={styles.caption} />
+        <Label text={label} allowFontScaling={false} style={styles.keyword} />
+        <Label text={title} allowFontScaling={false} style={styles.caption} />
       </FlexWidget>
     </FlexWidget>
   );
