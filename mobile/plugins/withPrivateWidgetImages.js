@@ -1,9 +1,7 @@
-const fs = require('node:fs/promises');
-const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+const withJavaSource = require('./withJavaSource');
 
-const SOURCE_NAME = 'WidgetImageProvider.java';
-const SOURCE_DIRECTORY = 'app/src/main/java/com/hopword/widget';
+const CLASS_NAME = 'com.hopword.widget.WidgetImageProvider';
 
 const buildElement = (name, attributes) => ({ $: { 'android:name': name, ...attributes } });
 
@@ -13,7 +11,7 @@ function replaceProvider(modConfig) {
   application.provider = [
     ...(application.provider ?? []),
     buildElement('com.reactnativeandroidwidget.RNWidgetImageProvider', { 'tools:node': 'remove' }),
-    buildElement('com.hopword.widget.WidgetImageProvider', {
+    buildElement(CLASS_NAME, {
       'android:authorities': '${applicationId}.rnwidget.imageprovider',
       'android:exported': 'true',
     }),
@@ -27,15 +25,7 @@ function replaceProvider(modConfig) {
   return modConfig;
 }
 
-async function copyProviderSource(modConfig) {
-  const outputDirectory = path.join(modConfig.modRequest.platformProjectRoot, SOURCE_DIRECTORY);
-  await fs.mkdir(outputDirectory, { recursive: true });
-  await fs.copyFile(path.join(__dirname, SOURCE_NAME), path.join(outputDirectory, SOURCE_NAME));
-  return modConfig;
-}
-
 /** Replaces the widget library's image provider, which every installed app may read. */
 module.exports = function withPrivateWidgetImages(config) {
-  const configWithProvider = withAndroidManifest(config, replaceProvider);
-  return withDangerousMod(configWithProvider, ['android', copyProviderSource]);
+  return withJavaSource(withAndroidManifest(config, replaceProvider), CLASS_NAME);
 };
