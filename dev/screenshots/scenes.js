@@ -12,7 +12,7 @@ const longPress = (name) => (page) =>
   findControl(page, 'button', name).click({ delay: LONG_PRESS_MS });
 const fill = (label, text) => (page) =>
   page.locator(`:is(input, textarea)[aria-label="${label}"]`).last().fill(text);
-const openDeepLink = (url) => (page) => page.evaluate((hash) => (location.hash = hash), url);
+const setHash = (url) => (page) => page.evaluate((hash) => (location.hash = hash), url);
 const scrollTo = (name) => (page) =>
   findControl(page, 'button', name).evaluate((node) => node.scrollIntoView());
 
@@ -116,8 +116,8 @@ export function createAdminScenes(keyword) {
     ],
     permissions: general,
     'rename-workspace': [...general, press('Rename workspace')],
-    'share-in': [openDeepLink('share=Q3 plan https://docs.example.test/q3')],
-    'share-in-no-url': [openDeepLink('share=Lunch at noon')],
-    'unknown-link': [openDeepLink('app://create?keyword=raodmap')],
+    'share-in': [setHash('share=Q3 plan https://docs.example.test/q3')],
+    'share-in-no-url': [setHash('share=Lunch at noon')],
+    'unknown-link': [setHash('app://create?keyword=raodmap')],
   };
 }

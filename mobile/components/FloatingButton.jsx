@@ -31,7 +31,13 @@ export function FloatingButton({ label, onPress }) {
 }
 
 const createStyles = ({ colors, radii }) => ({
-  anchor: { position: 'absolute', right: RIGHT_MARGIN },
+  // Opaque, so that the list does not show through a pressed or disabled button.
+  anchor: {
+    position: 'absolute',
+    right: RIGHT_MARGIN,
+    borderRadius: radii.pill,
+    backgroundColor: colors.screenBackground,
+  },
   button: {
     width: DIAMETER,
     height: DIAMETER,

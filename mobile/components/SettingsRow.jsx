@@ -41,12 +41,7 @@ export function ToggleRow({ value, onChange, ...props }) {
   );
 }
 
-const createStyles = ({ sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
+const createStyles = ({ settingsRow }) => ({
+  row: settingsRow,
   indicator: { pointerEvents: 'none' },
 });

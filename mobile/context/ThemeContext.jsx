@@ -31,6 +31,15 @@ function createTheme(colorScheme, accentId) {
       borderRadius: RADII.md,
       borderWidth: StyleSheet.hairlineWidth,
     },
+    settingsRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      minHeight: SIZES.touchTarget,
+      paddingTop: SPACING.sm,
+      borderTopColor: colors.divider,
+      borderTopWidth: StyleSheet.hairlineWidth,
+    },
     stylesByFactory: new Map(),
   };
 }

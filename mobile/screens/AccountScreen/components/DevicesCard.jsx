@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { LoadingState } from '../../../components/LoadingState';
 import { RowText } from '../../../components/RowText';
 import { SettingsCard } from '../../../components/SettingsCard';
-import { useStyles } from '../../../context/ThemeContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
 const SESSION_TYPES = {
@@ -17,7 +17,7 @@ const SESSION_TYPES = {
 };
 
 function DeviceRow({ session, onRevoke }) {
-  const styles = useStyles(createStyles);
+  const { settingsRow } = useTheme();
   const runConfirmedAction = useConfirmedAction();
   const { icon, defaultName } = SESSION_TYPES[session.type];
   const name = session.deviceName ?? defaultName;
@@ -28,7 +28,7 @@ function DeviceRow({ session, onRevoke }) {
   };
 
   return (
-    <View style={styles.row}>
+    <View style={settingsRow}>
       <Icon name={icon} color="secondaryText" />
       <RowText
         label={name}
@@ -67,12 +67,3 @@ export function DevicesCard() {
     </SettingsCard>
   );
 }
-
-const createStyles = ({ sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-});
