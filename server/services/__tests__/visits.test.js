@@ -76,6 +76,29 @@ describe('createVisitRecorder', () => {
 
     expect(await listUseCounts(workspace)).toEqual([1]);
   });
+
+  it('does not deadlock with other processes or with a bulk restamp', async () => {
+    const roundCount = 10;
+    const { workspace, admin, teamLinks } = await createTeamWithLinks(300);
+    const visitLinks = (visitedLinks) =>
+      Promise.all(
+        visitedLinks.map((link) => buildVisit(admin, link)).map(createVisitRecorder(database.db)),
+      );
+
+    const queries = await recordQueries(async () => {
+      for (let round = 0; round < roundCount; round += 1) {
+        await Promise.all([
+          database.db.transaction((tx) => restampCreatorLinks(tx, admin.id)),
+          visitLinks(teamLinks),
+          visitLinks(teamLinks.toReversed()),
+        ]);
+      }
+    });
+
+    // A batch that lost a deadlock would be retried visit by visit.
+    expect(queries.filter((query) => query.includes('link_visits'))).toHaveLength(2 * roundCount);
+    expect(new Set(await listUseCounts(workspace))).toEqual(new Set([2 * roundCount]));
+  });
 });
 
 describe('the lock order that prevents deadlocks', () => {
