@@ -101,10 +101,9 @@ export function useMemberships(query = '') {
       ),
     resendInvitation: ({ id, email }) =>
       toasts.runAction(async () => {
-        const { emailSentAt } = await api.resendInvitation(id);
+        await api.resendInvitation(id);
         status.refetch();
-        if (emailSentAt) toasts.showToast({ message: `Invitation sent to ${email}` });
-        else toasts.showToast({ message: `The email to ${email} couldn't be sent`, tone: 'error' });
+        toasts.showToast({ message: `Invitation sent to ${email}` });
       }),
   };
 }

@@ -12,7 +12,13 @@ export const SESSION_LIFETIME_SECONDS = {
   extension: 365 * DAY_SECONDS,
 };
 
-const IS_RENEWAL_DUE = sql`${sessions.lastUsedAt} < now() - interval '5 minutes'`;
+/** True from a rotation until the first request with the new access token, which renews the session. */
+export const IS_ROTATION_UNCONFIRMED = sql`(${sessions.lastUsedAt} = ${sessions.rotatedAt}) is true`;
+
+const IS_RENEWAL_DUE = or(
+  sql`${sessions.lastUsedAt} < now() - interval '5 minutes'`,
+  IS_ROTATION_UNCONFIRMED,
+);
 
 /** The selection that makes a "caller", which services take to identify who is asking. */
 export const CALLER_COLUMNS = {

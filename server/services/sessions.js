@@ -8,7 +8,11 @@ import {
   parseId,
   requireMembership,
 } from './access.js';
-import { createInvalidTokenError, SESSION_LIFETIME_SECONDS } from './authentication.js';
+import {
+  createInvalidTokenError,
+  IS_ROTATION_UNCONFIRMED,
+  SESSION_LIFETIME_SECONDS,
+} from './authentication.js';
 import { generateToken, hashToken } from './tokens.js';
 import { lockUser } from './users.js';
 
@@ -75,15 +79,21 @@ export async function rotateTokens(db, refreshToken) {
     .returning({ userId: sessions.userId });
   if (session) return { userId: session.userId, ...tokens };
 
+  // A phone that lost the response can stay offline for much longer than the grace period.
   const [rotatedSession] = await db
-    .select({ userId: sessions.userId, rotationSalt: sessions.rotationSalt })
-    .from(sessions)
+    .update(sessions)
+    .set({ tokenExpiresAt: addSecondsToNow(ACCESS_TOKEN_LIFETIME_SECONDS) })
     .where(
       and(
         eq(sessions.previousRefreshTokenHash, presentedHash),
-        gt(sessions.rotatedAt, addSecondsToNow(-ROTATION_GRACE_SECONDS)),
+        gt(sessions.expiresAt, NOW),
+        or(
+          gt(sessions.rotatedAt, addSecondsToNow(-ROTATION_GRACE_SECONDS)),
+          IS_ROTATION_UNCONFIRMED,
+        ),
       ),
-    );
+    )
+    .returning({ userId: sessions.userId, rotationSalt: sessions.rotationSalt });
   if (!rotatedSession) throw createInvalidTokenError();
   return {
     userId: rotatedSession.userId,

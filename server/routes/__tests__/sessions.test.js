@@ -87,10 +87,20 @@ describe('POST /auth/refresh', () => {
     expect(await isSignedIn(first.body)).toBe(true);
   });
 
-  it('refuses a used token after the grace period', async () => {
+  it('repeats a lost response, however late, while its pair is unused', async () => {
     const user = await createTestUser(server);
     await refreshTokens(user);
-    await updateSession(user, { rotatedAt: PAST });
+    await updateSession(user, { rotatedAt: PAST, lastUsedAt: PAST, tokenExpiresAt: PAST });
+
+    expect(await isSignedIn((await refreshTokens(user)).body)).toBe(true);
+  });
+
+  it('refuses a replaced token after the grace period, once the new pair was used', async () => {
+    const user = await createTestUser(server);
+    const { body } = await refreshTokens(user);
+    const rotatedAt = new Date(Date.now() - 2 * 60_000);
+    await updateSession(user, { rotatedAt, lastUsedAt: rotatedAt });
+    await server.request('GET', '/me', { as: body });
 
     expect((await refreshTokens(user)).status).toBe(401);
   });
