@@ -15,7 +15,11 @@ const TAGS = [
 ];
 const LINKS = [
   { keyword: 'beta', title: 'Test builds', tagIds: ['mobile', 'engineering'] },
-  { keyword: 'jira', urlTemplate: 'https://jira.example.test/browse/{*}' },
+  {
+    keyword: 'jira',
+    url: 'https://jira.example.test',
+    urlTemplate: 'https://jira.example.test/browse/{*}',
+  },
   { keyword: 'lunch', title: 'Café menu', description: 'Served in Großküche' },
   { keyword: 'monitoring', useCount: 900 },
   { keyword: 'on', useCount: 1 },
@@ -85,6 +89,13 @@ describe('searchLibrary', () => {
     ['!!', null],
   ])('gives the query %j the free keyword %j', (query, expectedKeyword) => {
     expect(runSearch(query).freeKeyword).toBe(expectedKeyword);
+  });
+
+  it('finds the links to a pasted URL', () => {
+    expect(runSearch('https://jira.example.test/')).toMatchObject({
+      links: [{ keyword: 'jira' }],
+      freeKeyword: null,
+    });
   });
 
   it('lists the tags that match', () => {

@@ -1,6 +1,7 @@
 import { findLinkByKeyword } from '../keywordIndex.js';
 import { isValidKeyword, stripGoPrefix, suggestKeyword } from '../keywords.js';
 import { resolveKeyword } from '../resolution.js';
+import { findLinksByUrl, getUrlOrigin } from '../urls.js';
 import { findSimilarLinks } from './typos.js';
 
 export const EMPTY_SEARCH_RESULT = {
@@ -27,6 +28,8 @@ function moveToFront(links, firstLink) {
 export function searchLibrary({ searchIndex, keywordIndex, links: allLinks }, query) {
   const goPath = stripGoPrefix(query);
   if (goPath === '') return EMPTY_SEARCH_RESULT;
+  if (getUrlOrigin(goPath))
+    return { ...EMPTY_SEARCH_RESULT, links: findLinksByUrl(allLinks, goPath) };
 
   const { links, tags, terms, tagTerms, keyword } = searchIndex.search(query);
   const result = { ...EMPTY_SEARCH_RESULT, links, tags, terms };
