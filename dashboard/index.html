@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <title>Hopword</title>
-    <link rel="icon" type="image/svg+xml" href="../core/assets/logo.svg" />
     <link
       rel="search"
       type="application/opensearchdescription+xml"

@@ -40,7 +40,6 @@ const shellRoutes = [
   { path: 'links/:linkId/edit', Component: EditLinkPage, handle: { hidesDock: true } },
   { path: 'tags', Component: TagsPage },
   { path: 'trash', Component: TrashPage },
-  { path: 'browsers', element: <Navigate to="/settings/browser" replace /> },
   { path: 'settings', Component: SettingsLayout, children: settingsRoutes },
 ];
 

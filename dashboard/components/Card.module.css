@@ -12,7 +12,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: var(--spacing-xs) var(--spacing-md);
+  gap: var(--spacing-sm) var(--spacing-md);
 }
 
 .iconTile {

@@ -33,8 +33,11 @@
   }
 
   & > textarea {
+    min-height: calc(2lh + 20px);
+    max-height: 14lh;
     padding: 10px 0;
-    resize: vertical;
+    field-sizing: content;
+    resize: none;
   }
 
   & > select {

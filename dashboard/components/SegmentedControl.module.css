@@ -14,7 +14,7 @@
   flex: auto;
   place-items: center;
   min-height: var(--compact-control-height);
-  padding: 0 var(--spacing-lg);
+  padding: 0 min(var(--spacing-lg), 3vw);
   border-radius: var(--radius-sm);
   color: var(--secondary-text);
   font-size: var(--font-size-caption);

@@ -2,6 +2,11 @@
   display: flex;
   flex-wrap: wrap;
   margin-top: 6px;
+
+  /* Two even rows, where all eight do not fit in one. */
+  @media (width < 420px) {
+    width: calc(4 * 44px);
+  }
 }
 
 .swatch {

@@ -47,6 +47,13 @@ test.describe('with the library open', () => {
     await expect.poll(() => readStoredText(context)).not.toContain('example.test');
   });
 
+  test('clears the data of an expired session on Sign out', async ({ page, context, server }) => {
+    await endSession(server, session);
+    await getButton(page, 'Sign out').click();
+
+    await expect.poll(() => readStoredText(context)).not.toContain('example.test');
+  });
+
   test("follows another tab's sign-in as someone else", async ({ page, context, server }) => {
     const otherUser = await createTestUser(server, { password: TEST_PASSWORD });
     await createTestWorkspace(server, otherUser, { name: 'Design' });

@@ -1,5 +1,11 @@
 import { useAccess, useLinkActions, useLinkDetails } from '@hopword/client/react';
-import { formatDate, formatRelativeTime, formatUrl, getLinkPermissions } from '@hopword/core';
+import {
+  formatDate,
+  formatRelativeTime,
+  formatUrl,
+  getLinkPermissions,
+  truncateText,
+} from '@hopword/core';
 import {
   mdiContentCopy,
   mdiLinkVariant,
@@ -18,6 +24,8 @@ import { Button, Chip, ChipRow, IconButton, Keyword, LinkTile } from '../../../c
 import { useLinkOpener } from '../../../hooks/useLinkOpener.js';
 import { getEditPath, getLibraryPath } from '../../../utils/paths.js';
 import styles from './LinkDetails.module.css';
+
+const MAX_FACT_LENGTH = 160;
 
 function describeAlias({ status, destination, keyword }) {
   if (status === 'found') return formatUrl(destination);
@@ -39,7 +47,7 @@ function LinkFacts({ link, aliasResolution }) {
       {facts.map(([label, value]) => (
         <div key={label}>
           <dt>{label}</dt>
-          <dd>{value}</dd>
+          <dd title={value}>{truncateText(value, MAX_FACT_LENGTH)}</dd>
         </div>
       ))}
     </dl>
@@ -121,8 +129,21 @@ export function LinkDetails({ link, onDeleted }) {
           />
         </div>
         <p className={styles.title}>{link.title}</p>
-        {link.description && <p className={styles.description}>{link.description}</p>}
       </header>
+      <div className={styles.mainActions}>
+        <Button variant="primary" icon={mdiOpenInNew} {...getAnchorProps(link.keyword)}>
+          Open
+        </Button>
+        <Button
+          icon={mdiLinkVariant}
+          title="An address that opens in any browser (C)"
+          onClick={() => copyAddress(link)}
+        >
+          Copy address
+        </Button>
+      </div>
+      <ManagementButtons link={link} onDeleted={onDeleted} />
+      {link.description && <p className={styles.description}>{link.description}</p>}
       <ChipRow>
         {link.pinned && (
           <Chip icon={mdiPin} isSelected>
@@ -140,19 +161,6 @@ export function LinkDetails({ link, onDeleted }) {
           </Chip>
         ))}
       </ChipRow>
-      <div className={styles.mainActions}>
-        <Button variant="primary" icon={mdiOpenInNew} {...getAnchorProps(link.keyword)}>
-          Open
-        </Button>
-        <Button
-          icon={mdiLinkVariant}
-          title="An address that opens in any browser (C)"
-          onClick={() => copyAddress(link)}
-        >
-          Copy address
-        </Button>
-      </div>
-      <ManagementButtons link={link} onDeleted={onDeleted} />
       <LinkFacts link={link} aliasResolution={aliasResolution} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useTagsByIds } from '@hopword/client/react';
-import { formatCount, formatUrl } from '@hopword/core';
+import { formatCount, formatUrl, getMatchContext } from '@hopword/core';
 import { mdiCodeBraces, mdiContentCopy, mdiDotsHorizontal, mdiLock, mdiPin } from '@mdi/js';
 import { memo } from 'react';
 import {
@@ -20,8 +20,7 @@ export function getLinkCellId(link) {
   return `link-${link.id}`;
 }
 
-function RowTags({ tagIds, terms }) {
-  const tags = useTagsByIds(tagIds);
+function RowTags({ tags, terms }) {
   return (
     <span className={styles.tags}>
       {tags.slice(0, MAX_ROW_TAGS).map(({ id, name }) => (
@@ -37,6 +36,8 @@ function RowTags({ tagIds, terms }) {
 /** The cells of one row. Only the selected row is in the tab order. */
 function LinkCells({ link, goPath, destination, terms, isSelected, isExpanded }) {
   const { getAnchorProps, copyAddress } = useLinkOpener();
+  const tags = useTagsByIds(link.tagIds);
+  const matchContext = getMatchContext({ link, tags, terms });
   const tabIndex = isSelected ? 0 : -1;
   return (
     <>
@@ -46,9 +47,15 @@ function LinkCells({ link, goPath, destination, terms, isSelected, isExpanded })
           <Keyword keyword={link.keyword} terms={terms} className="truncated" />
           <Caption as="span" className="truncated">
             <HighlightedText text={link.title} terms={terms} />
-            <span aria-hidden className={styles.destination}>
-              {formatUrl(destination)}
-            </span>
+            {matchContext ? (
+              <span className={styles.context}>
+                <HighlightedText text={matchContext} terms={terms} />
+              </span>
+            ) : (
+              <span aria-hidden className={styles.destination}>
+                {formatUrl(destination)}
+              </span>
+            )}
           </Caption>
         </a>
       </div>
@@ -56,7 +63,7 @@ function LinkCells({ link, goPath, destination, terms, isSelected, isExpanded })
         {link.urlTemplate && <Icon path={mdiCodeBraces} size={16} label="Has a URL template" />}
         {link.pinned && <Icon path={mdiPin} size={16} label="Pinned" />}
         {link.locked && <Icon path={mdiLock} size={16} label="Locked" />}
-        <RowTags tagIds={link.tagIds} terms={terms} />
+        <RowTags tags={tags} terms={terms} />
         <span className={styles.useCount}>{formatCount(link.useCount, 'use')}</span>
       </div>
       <div role="gridcell" className={styles.actions}>

@@ -18,6 +18,7 @@
   }
 }
 
+.context::before,
 .destination::before {
   content: '·';
   margin: 0 6px;
@@ -67,7 +68,7 @@
 
 @container (width < 480px) {
   .destination,
-  .actions .copyButton {
+  .actions :is(.copyButton, [aria-pressed='false']) {
     display: none;
   }
 }

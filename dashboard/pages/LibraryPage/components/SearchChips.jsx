@@ -1,4 +1,4 @@
-import { useClient, useSettings, useTagCounts } from '@hopword/client/react';
+import { useClient, useSettings } from '@hopword/client/react';
 import { formatCount } from '@hopword/core';
 import { mdiHistory, mdiMagnify, mdiPlus, mdiPound } from '@mdi/js';
 import { Button, Chip, ChipRow, SectionLabel } from '../../../components/index.js';
@@ -34,7 +34,6 @@ export function RecentSearches({ onSelect }) {
 /** What a search offers beside its results: matches outside the filter, a new link and tags. */
 export function SearchSuggestions({ view, results: { search, links, hiddenMatchCount } }) {
   const canCreate = useCanCreateNow();
-  const linkCounts = useTagCounts();
   return (
     <ChipRow isScrollable className={styles.row}>
       <SectionLabel as="p" role="status" className={styles.resultCount}>
@@ -52,7 +51,7 @@ export function SearchSuggestions({ view, results: { search, links, hiddenMatchC
       )}
       {search.tags.slice(0, MAX_TAG_CHIPS).map(({ id, name }) => (
         <Chip key={id} icon={mdiPound} to={getLibraryPath({ tagId: id })}>
-          {name} · {(linkCounts.get(id) ?? 0).toLocaleString()}
+          {name}
         </Chip>
       ))}
     </ChipRow>

@@ -1,6 +1,6 @@
 import { findByName } from '@hopword/core';
 import { mdiClose, mdiPlus, mdiPound } from '@mdi/js';
-import { useId, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { Chip, Field, Icon } from '../../../components/index.js';
 import styles from './TagPicker.module.css';
 
@@ -19,10 +19,15 @@ function listOptions({ query, suggestedTags, newName }) {
 export function TagPicker({ selection }) {
   const { query, selectedTags, error } = selection;
   const listId = useId();
+  const listRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const [activeIndex, setActiveIndex] = useState(0);
   const options = listOptions(selection);
   const activeOption = isOpen && options[activeIndex];
+
+  useEffect(() => {
+    if (isOpen) listRef.current.scrollIntoView({ block: 'nearest' });
+  }, [isOpen]);
 
   function setListOpen(isListOpen) {
     setIsOpen(isListOpen);
@@ -91,6 +96,7 @@ export function TagPicker({ selection }) {
       />
       {/* Preventing the default of mousedown keeps the focus in the input. */}
       <ul
+        ref={listRef}
         id={listId}
         role="listbox"
         aria-label="Suggestions"

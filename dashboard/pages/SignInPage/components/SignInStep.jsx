@@ -13,7 +13,7 @@ import {
 import { Alternatives, ConnectionBanner, EmailField, SsoButton, SsoErrorBanner } from './parts.jsx';
 
 export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange, children }) {
-  const { auth } = useClient();
+  const { auth, toasts } = useClient();
   const isOffline = useIsOffline();
   const isExpired = useSessionState((state) => state.status === 'expired');
   const form = useSchemaForm({
@@ -22,12 +22,22 @@ export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange
     onSubmit: auth.signIn,
   });
   const hasPasswordForm = options ? options.passwordsEnabled : isOffline;
+  // Signing out of an expired session removes its cached links from this browser.
+  const signOutButton = (
+    <Button variant="link" isCompact onClick={() => toasts.runAction(auth.signOut)}>
+      Sign out
+    </Button>
+  );
   const changeMode = (mode) => onStepChange({ mode, email: form.getValues('email') });
 
   return (
     <StandalonePage title="Sign in" description="Your team's links, one short word away.">
       <ConnectionBanner />
-      {isExpired && <Banner>Your session expired. Sign in to pick up where you left off.</Banner>}
+      {isExpired && (
+        <Banner action={signOutButton}>
+          Your session expired. Sign in to pick up where you left off.
+        </Banner>
+      )}
       <SsoErrorBanner />
       {children}
       {!options && !isOffline && <LoadingState label="Contacting the server" />}
