@@ -100,11 +100,14 @@ module.exports = {
     ],
   },
   plugins: [
+    // An app that Xcode 27 builds without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Its backup rules also cover device-to-device transfer, which ignores allowBackup.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', splashScreen],
     ['expo-share-intent', { disableIOS: true, androidIntentFilters: ['text/plain'] }],
     ['react-native-android-widget', androidWidgets],
+    './plugins/withLaunchIntentActivity',
     './plugins/withPrivateWidgetImages',
     ['./plugins/withAsyncStorageSize', { sizeMb: ASYNC_STORAGE_SIZE_MB }],
     '@bacons/apple-targets',

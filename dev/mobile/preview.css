@@ -11,3 +11,8 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* As in Yoga, an item may be narrower than its longest word. */
+* {
+  min-width: 0;
+}

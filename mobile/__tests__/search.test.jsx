@@ -108,3 +108,16 @@ it('has no recent searches after they are cleared in Settings', async () => {
 
   expect(screen.getByText('Find any go link')).toBeOnTheScreen();
 });
+
+it('ignores a layout event that arrives after its row was removed', async () => {
+  await renderApp({ links: [{ keyword: 'wiki' }, { keyword: 'work' }] });
+  await searchFor('w');
+  let cell = getLinkRow('work');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  await searchFor('wiki');
+
+  onLayout({ nativeEvent: { layout: { width: 375, height: 68 } } });
+
+  expect(getListedKeywords()).toEqual(['wiki']);
+});

@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme } from '../context/ThemeContext';
+import { MENU_ITEM_ROLE } from '../utils/accessibilityRoles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
@@ -31,7 +32,8 @@ export function ActionSheet({ header, actions, onClosed }) {
             return (
               <Touchable
                 key={index}
-                role="menuitem"
+                testID="menu-item"
+                role={MENU_ITEM_ROLE}
                 aria-label={label}
                 requiresConnection={requiresConnection}
                 onAccessibilityEscape={closeSheet}

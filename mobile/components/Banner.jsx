@@ -8,10 +8,17 @@ import { Icon } from './Icon';
 const BANNER_PADDING = 10;
 
 /** `tone` is 'error' or 'warning'. `action` holds the props of an optional button. */
-export function Banner({ tone = 'error', icon = 'alert-circle-outline', message, action, style }) {
+export function Banner({
+  tone = 'error',
+  icon = 'alert-circle-outline',
+  message,
+  action,
+  isAnnounced = true,
+  style,
+}) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced && message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }, style]}>
       <Icon name={icon} size="xs" color={`${tone}Text`} />

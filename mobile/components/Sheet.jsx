@@ -1,8 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetPresence } from '../context/SheetPresenceContext';
 import { useStyles } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 
@@ -12,16 +13,27 @@ const HANDLE_SIZE = { width: 38, height: 4 };
 
 function Scrim({ style, ...props }) {
   const styles = useStyles(createStyles);
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Close"
-      accessibilityHint="Closes this sheet"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
       style={[style, styles.scrim]}
-    />
+    >
+      {/* A screen reader would activate the backdrop by tapping its centre, which the sheet covers. */}
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => close()}
+        onAccessibilityTap={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -36,6 +48,7 @@ export function Sheet({ onClosed, children, ...props }) {
   const closeSheet = useCallback(() => sheetRef.current?.dismiss(EXIT_ANIMATION), []);
 
   useBackButton(closeSheet);
+  useSheetPresence();
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current.present();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../../test/fakeApi';
+import { MENU_ITEM_ROLE, TAB_ROLE } from '../utils/accessibilityRoles';
 
 const FRAME_MS = 17;
 const SHEET_ANIMATION_MS = 400;
@@ -28,7 +29,7 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
-export const selectTab = (name) => pressControl('tab', name);
+export const selectTab = (name) => pressControl(TAB_ROLE, name);
 export const selectOption = (name) => pressControl('radio', name);
 
 /** `valuesByLabel` maps the label of each field to its new text. */
@@ -62,7 +63,7 @@ export async function finishSheetOpening() {
 export const finishSheetClosing = () => advanceTime(SHEET_ANIMATION_MS);
 
 export async function selectMenuItem(name) {
-  await pressControl('menuitem', name);
+  await pressControl(MENU_ITEM_ROLE, name);
   await finishSheetClosing();
 }
 
@@ -81,7 +82,7 @@ export function getListedKeywords() {
 }
 
 export function getMenuLabels() {
-  return screen.queryAllByRole('menuitem').map((item) => item.props.accessibilityLabel);
+  return screen.queryAllByTestId('menu-item').map((item) => item.props.accessibilityLabel);
 }
 
 export async function openLinkMenu(keyword) {

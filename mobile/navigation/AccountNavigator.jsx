@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { SheetPresenceProvider } from '../context/SheetPresenceContext';
 import { AccountScreen } from '../screens/AccountScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { ClassificationFormScreen } from '../screens/ClassificationFormScreen';
@@ -35,32 +36,34 @@ export function AccountNavigator({ hasWorkspace, ...deepLinkProps }) {
   return (
     <ThemedNavigationContainer onReady={() => setIsReady(true)}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {hasWorkspace && (
-            <Stack.Group>
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen
-                name="Search"
-                component={SearchScreen}
-                options={{ animation: 'fade' }}
-              />
-              <Stack.Screen name="LinkDetails" component={LinkDetailsScreen} />
-              <Stack.Screen name="LinkForm" component={LinkFormScreen} />
-              <Stack.Screen name="ShareIn" component={ShareInScreen} />
-              <Stack.Screen name="TagLinks" component={TagLinksScreen} />
-              <Stack.Screen name="TagForm" component={TagFormScreen} />
-              <Stack.Screen name="ClassificationForm" component={ClassificationFormScreen} />
-              <Stack.Screen name="WorkspaceSettings" component={WorkspaceSettingsScreen} />
-              <Stack.Screen name="RenameWorkspace" component={RenameWorkspaceScreen} />
-              <Stack.Screen name="InviteMembers" component={InviteMembersScreen} />
-            </Stack.Group>
-          )}
-          <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />
-          <Stack.Screen name="CreateWorkspace" component={CreateWorkspaceScreen} />
-          <Stack.Screen name="Account" component={AccountScreen} />
-          <Stack.Screen name="EditName" component={EditNameScreen} />
-          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        </Stack.Navigator>
+        <SheetPresenceProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {hasWorkspace && (
+              <Stack.Group>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen
+                  name="Search"
+                  component={SearchScreen}
+                  options={{ animation: 'fade' }}
+                />
+                <Stack.Screen name="LinkDetails" component={LinkDetailsScreen} />
+                <Stack.Screen name="LinkForm" component={LinkFormScreen} />
+                <Stack.Screen name="ShareIn" component={ShareInScreen} />
+                <Stack.Screen name="TagLinks" component={TagLinksScreen} />
+                <Stack.Screen name="TagForm" component={TagFormScreen} />
+                <Stack.Screen name="ClassificationForm" component={ClassificationFormScreen} />
+                <Stack.Screen name="WorkspaceSettings" component={WorkspaceSettingsScreen} />
+                <Stack.Screen name="RenameWorkspace" component={RenameWorkspaceScreen} />
+                <Stack.Screen name="InviteMembers" component={InviteMembersScreen} />
+              </Stack.Group>
+            )}
+            <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />
+            <Stack.Screen name="CreateWorkspace" component={CreateWorkspaceScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="EditName" component={EditNameScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          </Stack.Navigator>
+        </SheetPresenceProvider>
         {hasWorkspace && isReady && <ExternalRequestHandler {...deepLinkProps} />}
       </BottomSheetModalProvider>
     </ThemedNavigationContainer>

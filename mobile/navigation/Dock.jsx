@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useStyles } from '../context/ThemeContext';
+import { TAB_ROLE } from '../utils/accessibilityRoles';
 import { DOCK_HEIGHT, useDockInset } from './dockLayout';
 
 const SLOT_WIDTH = 67;
@@ -36,7 +37,7 @@ export function Dock({ state, descriptors, navigation }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isActive}
             onPress={() => selectTab(route)}

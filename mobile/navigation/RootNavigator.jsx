@@ -26,7 +26,8 @@ export function RootNavigator({ deepLink, invitedEmail, onDeepLinkHandled }) {
   return (
     <>
       {user && (
-        <View aria-hidden={!isSignedIn} style={StyleSheet.absoluteFill}>
+        // A collapsable view is created when aria-hidden turns on, which detaches the native stack.
+        <View collapsable={false} aria-hidden={!isSignedIn} style={StyleSheet.absoluteFill}>
           <AccountNavigator
             key={`${user.id}/${workspaceId}`}
             hasWorkspace={Boolean(workspaceId)}

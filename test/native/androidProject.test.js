@@ -34,6 +34,14 @@ describe('the application', () => {
     expect(activity.$['android:launchMode']).toBe('singleTask');
   });
 
+  it('derives MainActivity from LaunchIntentActivity', () => {
+    const className = 'com.hopword.launch.LaunchIntentActivity';
+    const sourcePath = path.join(mainDirectory, 'java', ...BUNDLE_ID.split('.'), 'MainActivity.kt');
+
+    expect(fs.readFileSync(sourcePath, 'utf8')).toContain(`MainActivity : ${className}()`);
+    expect(hasSource(className)).toBe(true);
+  });
+
   it('declares only the internet and vibration permissions', () => {
     expect(document.manifest['uses-permission'].filter(isKept).map(getName)).toEqual([
       'android.permission.INTERNET',

@@ -36,6 +36,10 @@ describe('the app target', () => {
     expect(embeddedPaths.sort()).toEqual(EXTENSIONS.map(({ name }) => `${name}.appex`).sort());
   });
 
+  it('adopts the scene life cycle', () => {
+    expect(readInfo('Hopword')).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+  });
+
   it('handles app:// and the bundle id as URL schemes', () => {
     const schemes = readInfo('Hopword').CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
 
