@@ -94,6 +94,19 @@ it('fills the popup from the container while offline', async () => {
   });
 });
 
+it("adds the server's changes to the container's links for the popup", async () => {
+  const { browser, createLink } = await startFakeSafari();
+  await createLink({ keyword: 'roadmap', url: NEW_URL });
+
+  await browser.sendMessage('refreshLibrary');
+
+  expect(await browser.sendMessage('getOverview', { pageUrl: NEW_URL })).toMatchObject({
+    workspaceName: 'Ops',
+    linkCount: 2,
+    pageLinks: [{ keyword: 'roadmap' }],
+  });
+});
+
 it("reports the server's refusal of a link through the native handler", async () => {
   const { browser } = await startFakeSafari();
 

@@ -39,7 +39,7 @@ export function createContainerAccount(browser) {
       httpAdapter,
       storage,
       cacheStorage: createJsonStorage(createMemoryBackend()),
-      initialPage: convertToPage({ links, cursor, syncedAt }),
+      getInitialPage: () => convertToPage({ links, cursor, syncedAt }),
       onAccessLost: () => (current?.session === session ? clearAccount() : session.close()),
     });
     await session.keywordCache.saveLinks(links, { cursor, syncedAtMs: Date.parse(syncedAt) });

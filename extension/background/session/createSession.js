@@ -6,14 +6,20 @@ import { createResolver } from './createResolver.js';
 /**
  * One user's access to one workspace. `connection` is `{ serverUrl, userId, workspaceId }`, with an
  * `accessToken` unless `httpAdapter` adds it. `onAccessLost()` reports a revoked token or an ended
- * membership. The optional `initialPage` fills an empty library in place of its first request.
+ * membership. The optional `getInitialPage()` fills an empty library in place of its first request.
  */
-export function createSession({ connection, httpAdapter, initialPage, onAccessLost, ...storages }) {
+export function createSession({
+  connection,
+  httpAdapter,
+  storage,
+  cacheStorage,
+  getInitialPage,
+  onAccessLost,
+}) {
   const { serverUrl, userId, workspaceId, accessToken } = connection;
-  const { storage, cacheStorage } = storages;
   const keyPrefix = `${ACCOUNT_PREFIX}${userId}/extension/${workspaceId}/`;
   const workspaceKey = `${keyPrefix}workspace`;
-  let unusedPage = initialPage;
+  let hasInitialPage = Boolean(getInitialPage);
   let library;
   let libraryLoaded;
   let isClosed = false;
@@ -28,9 +34,9 @@ export function createSession({ connection, httpAdapter, initialPage, onAccessLo
   });
 
   async function pullChanges(id, cursor) {
-    if (unusedPage && cursor === undefined) {
-      unusedPage = null;
-      return initialPage;
+    if (hasInitialPage && cursor === undefined) {
+      hasInitialPage = false;
+      return getInitialPage();
     }
     try {
       const page = await serverApi.pullChanges(id, cursor);
@@ -50,7 +56,7 @@ export function createSession({ connection, httpAdapter, initialPage, onAccessLo
     if (!library) {
       library = createLibrary({ api, storage: cacheStorage, visitQueue, userId, workspaceId });
       if (isClosed) library.close();
-      libraryLoaded = initialPage ? library.pull() : library.cacheLoaded;
+      libraryLoaded = hasInitialPage ? library.pull() : library.cacheLoaded;
     }
     await libraryLoaded;
     return library;
