@@ -3,6 +3,8 @@ import { Piscina } from 'piscina';
 import { createParseError } from './errors.js';
 
 const MAX_THREAD_COUNT = 2;
+// Far above what a file needs, but under a limit V8 collects garbage sooner.
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 16 };
 const PLAN_TIMEOUT_MS = 30_000;
 // Long enough for the confirmation of a preview to find its thread still running.
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
@@ -16,6 +18,7 @@ export function createPlanner({ logger }) {
     filename: new URL('./plannerWorker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
+    resourceLimits: HEAP_LIMITS,
     idleTimeout: THREAD_IDLE_TIMEOUT_MS,
     // A thread that waits on Atomics collects no garbage between files.
     atomics: 'disabled',
@@ -26,8 +29,8 @@ export function createPlanner({ logger }) {
     try {
       return await pool.run(task, { signal: AbortSignal.timeout(PLAN_TIMEOUT_MS) });
     } catch (error) {
-      if (error.name !== 'AbortError') throw error;
-      throw createParseError('Reading the file took too long. Split it into smaller files.');
+      if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      throw createParseError('The file is too much to read at once. Split it into smaller files.');
     }
   }
 

@@ -1,3 +1,4 @@
+import { MAX_LINKS_PER_WORKSPACE } from '@hopword/core';
 import { parseJson } from '../../parseJson.js';
 import { assertWithinLinkLimit, createParseError, quoteValues } from '../errors.js';
 import { JSON_MAPPINGS } from './jsonMappings.js';
@@ -5,6 +6,9 @@ import { createMalformedRow, createSourceRow } from './sourceRow.js';
 
 /** Where Hopword, GoLinks.io and Slash keep their records. */
 const RECORD_LIST_FIELDS = ['links', 'results', 'shortcuts'];
+
+// JSON.parse takes up to 100 bytes of memory for each bracket. No source has 20 in a record.
+const MAX_BRACKET_COUNT = 20 * MAX_LINKS_PER_WORKSPACE;
 
 const PARTIAL_FILE_NOTICE = {
   code: 'partial_file',
@@ -25,7 +29,18 @@ function parseJsonLines(text) {
   return records.some(isObject) ? records : null;
 }
 
+function countOpeningBrackets(text) {
+  let count = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    if (text[index] === '{' || text[index] === '[') count += 1;
+  }
+  return count;
+}
+
 function parseDocument(text) {
+  if (countOpeningBrackets(text) > MAX_BRACKET_COUNT) {
+    throw createParseError('The file has too many objects and lists. Split it into smaller files.');
+  }
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -2,12 +2,12 @@ import { convertUnixTime } from '../fields/dates.js';
 import { NO_TEMPLATE } from '../fields/destination.js';
 import { escapeKeyword } from '../fields/keyword.js';
 import { splitTagList } from '../fields/tagList.js';
-import { isRestrictedVisibility } from './sourceRow.js';
+import { convertToText, isRestrictedVisibility } from './sourceRow.js';
 
 const isString = (value) => typeof value === 'string';
 
 function listTagNames(tags) {
-  if (isString(tags)) return splitTagList(tags);
+  if (isString(tags)) return splitTagList(convertToText(tags));
   return [tags].flat().map((tag) => tag?.name ?? tag);
 }
 

@@ -14,8 +14,15 @@ const TEXT_FIELDS = [
   'unlisted',
 ];
 
+// Far above the limit of every field, so a value that is cut here is rejected or shortened anyway.
+const MAX_TEXT_LENGTH = 100_000;
+
 const isScalar = (value) => value === null || typeof value !== 'object';
-const convertToText = (value) => (isScalar(value) ? String(value ?? '').trim() : '');
+
+export function convertToText(value) {
+  const text = isScalar(value) ? String(value ?? '') : '';
+  return text.trim().slice(0, MAX_TEXT_LENGTH);
+}
 
 /**
  * Builds the common row that every source maps onto: unvalidated text for each of `TEXT_FIELDS`,

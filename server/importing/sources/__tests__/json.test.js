@@ -124,6 +124,12 @@ describe('Slash', () => {
 });
 
 describe('malformed JSON', () => {
+  it('refuses unbounded nesting', async () => {
+    const plan = planFile('['.repeat(2_000_000), { format: 'json' });
+
+    await expect(plan).rejects.toThrow('too many objects and lists');
+  });
+
   it.each([
     [null],
     [7],
