@@ -1,5 +1,5 @@
 const CONNECT_STEP =
-  'In the extension, choose Connect, enter the server address below, and approve it.';
+  'On the Connect page that opens, enter the server address below, then approve it.';
 
 /** For each browser, the steps that install the extension and that add the search engine, where it can. */
 export const BROWSERS = [
@@ -52,7 +52,7 @@ export const BROWSERS = [
     extensionSteps: [
       'Install the Hopword app, and sign in with the server address below.',
       'In the Settings app, open Apps, Safari, then Extensions, and turn on Hopword.',
-      'Allow it on all websites, so that it sees what you type in the address bar.',
+      'Allow it on “go” and on your search engine.',
     ],
   },
   {

@@ -14,7 +14,10 @@ const VARIANTS = [
 async function auditPage(page, expectedText) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   // The dashboard has no frames, and legacy mode saves opening a second page for each run.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const descriptions = violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));

@@ -32,15 +32,15 @@ async function readStoredText(context) {
 test.describe('with the library open', () => {
   let session;
 
-  test.beforeEach(async ({ page, signIn, createLink }) => {
+  test.beforeEach(async ({ page, context, signIn, createLink }) => {
     session = await signIn();
     await createLink({ keyword: 'wiki' });
     await page.goto('/');
     await expectRows(page, ['wiki']);
+    await expect.poll(() => readStoredText(context)).toContain('example.test/wiki');
   });
 
   test("follows another tab's sign-out and leaves no data behind", async ({ page, context }) => {
-    await expect.poll(() => readStoredText(context)).toContain('example.test/wiki');
     await getButton(await openTab(context, '/app/settings/account'), 'Sign out').click();
 
     await expect(getHeading(page, 'Sign in')).toBeVisible();
@@ -76,7 +76,9 @@ test.describe('with the library open', () => {
     await page.close();
     await signIn(otherUser);
 
-    await expect(getHeading(await openTab(context, '/'), 'Design / All')).toBeVisible();
+    const tab = await openTab(context, '/app/workspaces');
+
+    await expect(tab.getByText(`Signed in as ${otherUser.email}`)).toBeVisible();
     await expect.poll(() => readStoredText(context)).not.toContain('example.test/wiki');
   });
 
