@@ -1,3 +1,4 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { isDatabaseUnavailable } from './errors.js';
 
@@ -20,14 +21,17 @@ export function createBatchLoader(runBatch) {
     }
   }
 
-  function startBatch(inputs) {
+  async function startBatch(inputs) {
     currentBatch = runIsolatingFailures(inputs);
-    return currentBatch;
+    const results = await currentBatch;
+    // The next batch is sent first, so that PostgreSQL runs it while these callers respond.
+    await waitForNextTurn();
+    return results;
   }
 
   const loader = new DataLoader(startBatch, {
     cache: false,
-    batchScheduleFn: (dispatch) => currentBatch.then(() => setImmediate(dispatch)),
+    batchScheduleFn: (dispatch) => setImmediate(() => currentBatch.then(dispatch)),
   });
   return (input) => loader.load(input);
 }
