@@ -1,7 +1,8 @@
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { parseArgs } from 'node:util';
+import { parseArgs, promisify } from 'node:util';
 import getPort from 'get-port';
 import { DatabaseSetupError, ensureDatabase, getDatabaseUrl } from './database.js';
 import { startMetro } from './expoCli.js';
@@ -13,6 +14,7 @@ import { startLocalServer } from './server.js';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../mobile', import.meta.url));
+const EXTENSION_BUILD_SCRIPT = fileURLToPath(new URL('../extension/build.js', import.meta.url));
 
 function exitWithMessage(message) {
   console.error(message);
@@ -45,6 +47,7 @@ const [publicPort, previewPort, inboxPort, metroPort, previewMetroPort] = await 
 );
 const publicUrl = `http://${host}:${publicPort}`;
 
+const extensionBuild = promisify(execFile)(process.execPath, [EXTENSION_BUILD_SCRIPT]);
 const server = await startLocalServer({
   host,
   databaseUrl,
@@ -66,14 +69,21 @@ const services = await Promise.all([
     projectDirectory: PREVIEW_DIRECTORY,
     flags: ['--web', '--localhost'],
     port: previewMetroPort,
+    // Headless, Metro neither downloads React Native DevTools nor announces itself on the network.
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
   }),
   startMetro({
     projectDirectory: MOBILE_DIRECTORY,
     flags: ['--dev-client', isLan ? '--lan' : '--localhost'],
     port: metroPort,
-    env: { SERVER_URL: publicUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    env: {
+      SERVER_URL: publicUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
+    },
   }),
 ]);
+await extensionBuild;
 
 console.log(`
 Hopword is running. Press Ctrl-C to stop.
@@ -82,6 +92,7 @@ Hopword is running. Press Ctrl-C to stop.
   Phone preview  http://${host}:${previewPort}
   Mail           http://${host}:${inboxPort}
   Metro          http://${host}:${metroPort} (for a development build)
+  Extension      extension/dist/chrome (load it unpacked)
 
   Admin          ${ADMIN_LOGIN.email} / ${ADMIN_LOGIN.password}
   Member         ${MEMBER_LOGIN.email} / ${MEMBER_LOGIN.password}

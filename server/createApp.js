@@ -25,6 +25,7 @@ import { createVisitRecorder } from './services/visits.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
 const DASHBOARD_DIRECTORY = fileURLToPath(new URL('../dashboard/dist', import.meta.url));
+const EXTENSION_DIRECTORY = fileURLToPath(new URL('../extension/dist', import.meta.url));
 
 /** Every router is mounted at the root and declares its full paths. */
 export function createApp(dependencies) {
@@ -48,6 +49,7 @@ export function createApp(dependencies) {
   app.use(createSecurityHeaders(context));
   app.use(compression());
   app.use(createDashboardRouter(DASHBOARD_DIRECTORY));
+  app.use('/downloads', express.static(EXTENSION_DIRECTORY, { index: false }));
   app.use(disableCaching);
   // An import reads its own body, whatever its Content-Type, under a larger limit.
   app.use(createImportExportRouter(context));

@@ -1,13 +1,16 @@
 const CONNECT_STEP =
   'On the Connect page that opens, enter the server address below, then approve it.';
 
+const CHROME_PACKAGE_URL = '/downloads/hopword-chrome.zip';
+
 /** For each browser, the steps that install the extension and that add the search engine, where it can. */
 export const BROWSERS = [
   {
     id: 'chrome',
     label: 'Chrome',
+    packageUrl: CHROME_PACKAGE_URL,
     extensionSteps: [
-      'Get the Chrome extension from whoever runs this server, and unzip it.',
+      'Download the extension, and unzip it.',
       'Open chrome://extensions, turn on Developer mode, and choose Load unpacked.',
       CONNECT_STEP,
     ],
@@ -20,8 +23,9 @@ export const BROWSERS = [
   {
     id: 'edge',
     label: 'Edge',
+    packageUrl: CHROME_PACKAGE_URL,
     extensionSteps: [
-      'Get the Chrome extension, which Edge also runs, from whoever runs this server, and unzip it.',
+      'Download the extension, and unzip it.',
       'Open edge://extensions, turn on Developer mode, and choose Load unpacked.',
       CONNECT_STEP,
     ],

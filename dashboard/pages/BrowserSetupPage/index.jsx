@@ -7,7 +7,7 @@ import {
   mdiPuzzleOutline,
 } from '@mdi/js';
 import { useState } from 'react';
-import { Banner, Card, IconButton, SegmentedControl } from '../../components/index.js';
+import { Banner, Button, Card, IconButton, SegmentedControl } from '../../components/index.js';
 import { copyText } from '../../services/clipboard.js';
 import { describeDevice } from '../../services/device.js';
 import { BROWSERS } from './browsers.js';
@@ -45,7 +45,9 @@ function MethodCard({ steps, address, addressName, ...cardProps }) {
 
 export function BrowserSetupPage() {
   const [browserId, setBrowserId] = useState(detectBrowserId);
-  const { note, extensionSteps, searchSteps } = BROWSERS.find(({ id }) => id === browserId);
+  const { note, packageUrl, extensionSteps, searchSteps } = BROWSERS.find(
+    ({ id }) => id === browserId,
+  );
   const { origin, hostname } = window.location;
   const networkSteps = [
     `Ask your IT team to point the name “go” at ${hostname}, on port 80.`,
@@ -66,6 +68,13 @@ export function BrowserSetupPage() {
           icon={mdiPuzzleOutline}
           title="Add the extension"
           caption="Type go/wiki in the address bar, on any network."
+          action={
+            packageUrl && (
+              <Button href={packageUrl} download>
+                Download
+              </Button>
+            )
+          }
           steps={extensionSteps}
           address={origin}
           addressName="server address"

@@ -71,3 +71,12 @@ test('links the OpenSearch description', async ({ page }) => {
 
   expect(await response.text()).toContain('<OpenSearchDescription');
 });
+
+test('offers the Chrome extension for download', async ({ page, signIn }) => {
+  await signIn();
+  await page.goto('/app/settings/browser');
+
+  const href = await page.getByRole('link', { name: 'Download' }).getAttribute('href');
+
+  expect((await page.request.get(href)).headers()['content-type']).toBe('application/zip');
+});
