@@ -2,9 +2,9 @@ import { MAX_KEYWORD_LENGTH } from './limits.js';
 import { foldText } from './text.js';
 
 const KEYWORD_CHARACTERS = /^[a-z0-9_/-]+$/;
-const GO_PREFIX = /^(?:https?:\/\/)?go\//i;
+const GO_PREFIX = /^(?:(?:https?:\/\/)?go)?\//i;
 
-/** Trims `text` and removes a leading `go/` or `http://go/`. */
+/** Trims `text` and removes a leading `go/`, `http://go/` or `/`. */
 export function stripGoPrefix(text) {
   return text.trim().replace(GO_PREFIX, '');
 }

@@ -1,5 +1,6 @@
 import {
   countLinksByTag,
+  EMPTY_SEARCH_RESULT,
   filterLinks,
   filterLinksByTag,
   findLinksByUrl,
@@ -15,6 +16,7 @@ import { useClient } from './ClientProvider.js';
 import { useAccountState, useLibrary, useLibraryState } from './stateHooks.js';
 
 const MAX_SUGGESTIONS = 3;
+const INDEX_DELAY_MS = 100;
 
 function useLinks() {
   return useLibraryState((state) => state.links);
@@ -77,7 +79,17 @@ export function useSearch(query) {
   const library = useLibrary();
   const links = useLinks();
   const tags = useTags();
-  return useMemo(() => library.searchLinks(query, { links, tags }), [library, query, links, tags]);
+
+  // An empty search builds the indexes, after the first paint and before the first keystroke.
+  useEffect(() => {
+    const timer = setTimeout(() => library.searchLinks(''), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [library, tags]);
+
+  return useMemo(
+    () => (query === '' ? EMPTY_SEARCH_RESULT : library.searchLinks(query, { links, tags })),
+    [library, query, links, tags],
+  );
 }
 
 /** Fetches a link's current use count, and returns its resolution if it is an alias. */

@@ -42,6 +42,7 @@ describe('searchLibrary', () => {
   it.each([
     ['a keyword', 'WIK', ['wiki']],
     ['a keyword after go/', 'go/wiki', ['wiki']],
+    ['a keyword after a slash', '/wik', ['wiki']],
     ['a title, without its accent', 'cafe', ['lunch']],
     ['words in another order', 'menu CAFÉ', ['lunch']],
     ['a description', 'grosskuche', ['lunch']],
