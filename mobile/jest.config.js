@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -24,4 +26,8 @@ const createProject = (platform) => ({
   fakeTimers: { enableGlobally: true },
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 120_000,
+};
