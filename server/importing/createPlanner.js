@@ -6,8 +6,8 @@ const MAX_THREAD_COUNT = 2;
 // Far above what a file needs, but under a limit V8 collects garbage sooner.
 const HEAP_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 16 };
 const PLAN_TIMEOUT_MS = 30_000;
-// Long enough for the confirmation of a preview to find its thread still running.
-const THREAD_IDLE_TIMEOUT_MS = 60_000;
+// Short, so that a thread returns its memory before the main thread needs it to store the plan.
+const THREAD_IDLE_TIMEOUT_MS = 500;
 
 /**
  * Runs `planImport` on worker threads, so that a large file does not block redirects. Threads
