@@ -93,3 +93,28 @@ it('keeps a workspace change on screen when an older pull arrives during its sav
 
   expect(device.account.store.getState().workspaces).toMatchObject([{ membersCanEdit: false }]);
 });
+
+it("shows the server's value after two overlapping workspace changes both fail", async () => {
+  const { server, workspace, device } = await startWithActions();
+  server.setOffline(true);
+
+  await Promise.allSettled([
+    device.account.updateWorkspace(workspace.id, { membersCanEdit: false }),
+    device.account.updateWorkspace(workspace.id, { membersCanEdit: true }),
+  ]);
+
+  expect(device.account.store.getState().workspaces).toMatchObject([{ membersCanEdit: true }]);
+});
+
+it('stores the later of two workspace changes when the first request is slow', async () => {
+  const { server, workspace, device } = await startWithActions();
+  server.interceptNext('PATCH /workspaces/:id', (respond) =>
+    new Promise((resolve) => setTimeout(resolve, 1_000)).then(respond),
+  );
+
+  device.account.updateWorkspace(workspace.id, { membersCanEdit: false });
+  device.account.updateWorkspace(workspace.id, { membersCanEdit: true });
+  await advanceTime(1_000);
+
+  expect(server.tables.workspaces).toMatchObject([{ membersCanEdit: true }]);
+});

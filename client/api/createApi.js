@@ -38,11 +38,13 @@ export function createApi({
       return await sendRequest(config);
     } catch (error) {
       if (error.code !== 'invalid_token') throw error;
+      // The 401 concerns credentials that a refresh or a sign-in has since replaced.
+      if (tokens !== usedTokens) return sendRequest(config);
       if (!tokens?.refreshToken) {
         onSessionExpired?.();
         throw error;
       }
-      if (tokens === usedTokens) await (pendingRefresh ??= refreshTokens());
+      await (pendingRefresh ??= refreshTokens());
       return sendRequest(config);
     }
   }
@@ -51,7 +53,8 @@ export function createApi({
     ...createEndpoints(options.serverUrl, sendWithRefresh),
     getAccessToken,
     setTokens(newTokens) {
-      tokens = newTokens;
+      // The copy gives a cookie session, which has no tokens, a new identity too.
+      tokens = { ...newTokens };
     },
   };
 }

@@ -1,4 +1,5 @@
 import { rethrowUnexpectedError } from '../errors.js';
+import { createOrUpdate } from '../utils/createOrUpdate.js';
 
 /** Tag and classification writes. Each resolves once a pull has brought its result. */
 export function createTagMutations({ api, workspaceId, puller }) {
@@ -7,11 +8,17 @@ export function createTagMutations({ api, workspaceId, puller }) {
     await puller.pull().catch(rethrowUnexpectedError);
   }
 
+  function createInWorkspace(input, sendCreate, updateItem) {
+    const createItem = (body) => sendCreate({ ...body, workspaceId });
+    return pullAfter(createOrUpdate(input, { createItem, updateItem }));
+  }
+
   return {
-    createTag: (input) => pullAfter(api.createTag({ ...input, workspaceId })),
+    createTag: (input) => createInWorkspace(input, api.createTag, api.updateTag),
     updateTag: (id, changes) => pullAfter(api.updateTag(id, changes)),
     deleteTag: (id) => pullAfter(api.deleteTag(id)),
-    createClassification: (input) => pullAfter(api.createClassification({ ...input, workspaceId })),
+    createClassification: (input) =>
+      createInWorkspace(input, api.createClassification, api.updateClassification),
     updateClassification: (id, changes) => pullAfter(api.updateClassification(id, changes)),
     deleteClassification: (id) => pullAfter(api.deleteClassification(id)),
   };

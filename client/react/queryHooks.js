@@ -1,10 +1,10 @@
 import { foldText } from '@hopword/core';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClient } from './ClientProvider.js';
+import { RETRY_INTERVAL_MS } from './retryInterval.js';
 import { useAccount, useSessionState, useWorkspace } from './stateHooks.js';
-
-const RETRY_INTERVAL_MS = 5_000;
+import { useRemoteList } from './useRemoteList.js';
 
 /** `{ passwordsEnabled, ssoEnabled }`, once known. While offline, it keeps asking the server. */
 export function useAuthOptions() {
@@ -20,37 +20,7 @@ export function useAuthOptions() {
   return data;
 }
 
-/** A list that lives only on the server, with `mutateItems` to change it optimistically. */
-function useRemoteList(key, loadItems) {
-  const queryClient = useQueryClient();
-  const { toasts } = useClient();
-  const queryKey = ['account', ...key];
-  const { data, error, isPending, refetch } = useQuery({
-    queryKey,
-    queryFn: loadItems,
-    refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS,
-  });
-
-  function mutateItems(updateItems, sendRequest) {
-    return toasts.runAction(async () => {
-      await queryClient.cancelQueries({ queryKey });
-      const previousItems = queryClient.getQueryData(queryKey);
-      queryClient.setQueryData(queryKey, updateItems);
-      try {
-        await sendRequest();
-      } catch (requestError) {
-        queryClient.setQueryData(queryKey, previousItems);
-        throw requestError;
-      } finally {
-        queryClient.invalidateQueries({ queryKey });
-      }
-    });
-  }
-
-  return { items: data, error, isPending, refetch, mutateItems };
-}
-
-const removeItem = (id) => (items) => items?.filter((item) => item.id !== id);
+const removeItem = (id) => (items) => items.filter((item) => item.id !== id);
 
 /** The user's signed-in devices and extensions. */
 export function useSessions() {
@@ -61,13 +31,13 @@ export function useSessions() {
   });
   return {
     ...status,
-    sessions: items ?? [],
+    sessions: items,
     revokeSession: ({ id }) => mutateItems(removeItem(id), () => api.revokeSession(id)),
   };
 }
 
 /** The active workspace's members and invitations whose name or address contains `query`. */
-export function useMemberships(query = '') {
+export function useMemberships(query) {
   const account = useAccount();
   const { api } = account;
   const { toasts } = useClient();
@@ -82,7 +52,7 @@ export function useMemberships(query = '') {
 
   const memberships = useMemo(() => {
     const term = foldText(query.trim());
-    return (items ?? []).filter(({ displayName, email }) =>
+    return items.filter(({ displayName, email }) =>
       foldText(`${displayName ?? ''} ${email}`).includes(term),
     );
   }, [items, query]);
@@ -92,7 +62,7 @@ export function useMemberships(query = '') {
     memberships,
     changeRole: ({ id }, role) =>
       mutateItems(
-        (current) => current?.map((item) => (item.id === id ? { ...item, role } : item)),
+        (current) => current.map((item) => (item.id === id ? { ...item, role } : item)),
         () => api.updateMembership(id, { role }),
       ),
     removeMembership: ({ id }) =>

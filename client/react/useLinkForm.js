@@ -7,9 +7,9 @@ import {
   stripGoPrefix,
   suggestKeyword,
 } from '@hopword/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { rethrowUnexpectedError } from '../errors.js';
+import { isRetryableError, rethrowUnexpectedError } from '../errors.js';
 import { useClient } from './ClientProvider.js';
 import { useLink, useLinksToUrl } from './libraryHooks.js';
 import { useAccess, useLibrary } from './stateHooks.js';
@@ -46,6 +46,8 @@ export function useLinkForm({ link, initialValues = {}, onSaved }) {
   // The link as it was when the form opened. Its updatedAt is what reveals a conflict.
   const [originalLink, setOriginalLink] = useState(link);
   const [duplicateLinkId, setDuplicateLinkId] = useState(null);
+  // The values of each update that failed in a way that leaves open whether it was stored.
+  const unconfirmedUpdates = useRef([]);
 
   const canKeepAlias = (keyword) =>
     Boolean(originalLink) && keyword !== originalLink.keyword && canCreateLink(access);
@@ -57,15 +59,32 @@ export function useLinkForm({ link, initialValues = {}, onSaved }) {
     return library.updateLink(stored.id, { ...values, updatedAt: stored.updatedAt });
   }
 
+  async function updateLink(values, keepAlias) {
+    const sendUpdate = ({ id, keyword, updatedAt }) =>
+      library.updateLink(id, {
+        ...values,
+        keepAlias: keepAlias && values.keyword !== keyword,
+        updatedAt,
+      });
+    try {
+      return await sendUpdate(originalLink);
+    } catch (error) {
+      if (error.code !== 'stale_update' || unconfirmedUpdates.current.length === 0) throw error;
+      const stored = await library.reloadLink(originalLink.id);
+      const isOwnChange = unconfirmedUpdates.current.some((update) => hasValues(stored, update));
+      if (!isOwnChange) throw error;
+      return sendUpdate(stored);
+    }
+  }
+
   function saveLink({ keepAlias, ...formValues }) {
     const { tags } = library.store.getState();
     const tagIds = formValues.tagIds.filter((tagId) => tags.some((tag) => tag.id === tagId));
     const values = { ...formValues, tagIds };
     if (!originalLink) return createLink(values);
-    return library.updateLink(originalLink.id, {
-      ...values,
-      keepAlias: keepAlias && canKeepAlias(values.keyword),
-      updatedAt: originalLink.updatedAt,
+    return updateLink(values, keepAlias && canKeepAlias(values.keyword)).catch((error) => {
+      if (isRetryableError(error)) unconfirmedUpdates.current.push(values);
+      throw error;
     });
   }
 

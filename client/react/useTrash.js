@@ -1,8 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
+import { getRetryInterval } from './retryInterval.js';
 import { useAccount, useLibraryState, useWorkspace } from './stateHooks.js';
-
-const RETRY_INTERVAL_MS = 5_000;
 
 /** The deleted links that the user may restore, a page at a time. One that is restored leaves at once. */
 export function useTrash() {
@@ -14,7 +13,7 @@ export function useTrash() {
       queryFn: ({ pageParam }) => api.listTrash(workspace.id, pageParam),
       initialPageParam: null,
       getNextPageParam: ({ hasMore, cursor }) => (hasMore ? cursor : null),
-      refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS,
+      refetchInterval: getRetryInterval,
     });
   const loadedLinks = data?.pages.flatMap((page) => page.links) ?? [];
   const links = useLibraryState(

@@ -31,10 +31,12 @@ export function createAccount({ api, profile, context, onUserChanged }) {
   if (initialWorkspace) workspaces.selectWorkspace(initialWorkspace.id);
 
   async function refreshProfile() {
+    const previousUser = store.getState().user;
     const [user] = await Promise.all([api.getProfile(), workspaces.refreshWorkspaces()]);
     // Another browser tab can replace the session cookie.
-    if (user.id === profile.user.id) store.setState({ user });
-    else await onUserChanged(user);
+    if (user.id !== previousUser.id) await onUserChanged(user);
+    // A profile that was saved during the request is newer than the response.
+    else if (store.getState().user === previousUser) store.setState({ user });
   }
 
   return {

@@ -24,11 +24,18 @@ export function createAuthentication({ session, sessionType, deviceName }) {
     return response;
   }
 
+  /** Another user may have signed in while a request of `account` was pending. */
+  async function clearIfCurrent(account) {
+    if (store.getState().account === account) await clearAccount();
+  }
+
   async function signOut() {
     const { account, isOffline } = store.getState();
     if (!account) return;
     account.stopSync();
     if (!isOffline) await account.flushVisits();
+    // The cookie now belongs to the next user.
+    if (sessionType === 'cookie' && store.getState().account !== account) return;
     const sessionEnded = account.api.signOut();
     if (sessionType === 'token') {
       sessionEnded.catch(rethrowUnexpectedError);
@@ -40,7 +47,7 @@ export function createAuthentication({ session, sessionType, deviceName }) {
         throw error;
       });
     }
-    await clearAccount();
+    await clearIfCurrent(account);
   }
 
   return {
@@ -66,8 +73,9 @@ export function createAuthentication({ session, sessionType, deviceName }) {
     followSession: (user) => (user ? beginSession({ user }) : clearAccount()),
 
     async deleteAccount() {
-      await store.getState().account.api.deleteAccount();
-      await clearAccount();
+      const { account } = store.getState();
+      await account.api.deleteAccount();
+      await clearIfCurrent(account);
     },
   };
 }

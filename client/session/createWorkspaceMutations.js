@@ -1,5 +1,9 @@
+import pLimit from 'p-limit';
+import { createOrUpdate } from '../utils/createOrUpdate.js';
+
 export function createWorkspaceMutations({ api, workspaces }) {
-  const { findWorkspace, mergeWorkspace, refreshWorkspaces, selectWorkspace } = workspaces;
+  const { addPendingChanges, refreshWorkspaces, replaceWorkspace, selectWorkspace } = workspaces;
+  const runInOrder = pLimit(1);
 
   async function joinWorkspace(workspaceId) {
     await refreshWorkspaces();
@@ -9,7 +13,10 @@ export function createWorkspaceMutations({ api, workspaces }) {
   return {
     /** `input.id` must stay the same across retries. */
     async createWorkspace(input) {
-      const workspace = await api.createWorkspace(input);
+      const workspace = await createOrUpdate(input, {
+        createItem: api.createWorkspace,
+        updateItem: api.updateWorkspace,
+      });
       await joinWorkspace(workspace.id);
     },
 
@@ -25,17 +32,11 @@ export function createWorkspaceMutations({ api, workspaces }) {
     },
 
     async updateWorkspace(id, changes) {
-      const pickChangedFields = (workspace) =>
-        Object.fromEntries(['id', ...Object.keys(changes)].map((key) => [key, workspace[key]]));
-      const optimisticValues = { id, ...changes };
-      let finalValues = pickChangedFields(findWorkspace(id));
-      workspaces.pendingChanges.add(optimisticValues);
-      mergeWorkspace(optimisticValues);
+      const removePendingChanges = addPendingChanges({ ...changes, id });
       try {
-        finalValues = pickChangedFields(await api.updateWorkspace(id, changes));
+        replaceWorkspace(await runInOrder(() => api.updateWorkspace(id, changes)));
       } finally {
-        workspaces.pendingChanges.delete(optimisticValues);
-        mergeWorkspace(finalValues);
+        removePendingChanges();
       }
     },
   };

@@ -1,15 +1,14 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createLibrary } from '../library/createLibrary.js';
 import { createLiveSync } from '../library/createLiveSync.js';
 import { getLibraryPrefix } from '../storageKeys.js';
 import { createCoalescedTask } from '../utils/createCoalescedTask.js';
+import { createWorkspaceList } from './createWorkspaceList.js';
 
 /** One user's workspaces and invitations in `store`, and the library of the active workspace. */
 export function createWorkspaces({ store, api, visitQueue, context }) {
   const { cacheStorage, settings, toasts, createId, createSocket, isOffline } = context;
   const userId = store.getState().user.id;
-  // Changes that are still being saved. They override whatever an older response says.
-  const pendingChanges = new Set();
+  const list = createWorkspaceList(store);
   let liveSync = null;
   let isSyncEnabled = false;
   let isClosed = false;
@@ -30,7 +29,7 @@ export function createWorkspaces({ store, api, visitQueue, context }) {
       createId,
       userId,
       workspaceId,
-      onWorkspaceReceived: mergeWorkspace,
+      onWorkspaceReceived: list.replaceWorkspace,
       onMembershipLost: () => removeWorkspace(workspaceId),
     });
     liveSync = createLiveSync({ library, api, visitQueue, createSocket, isOffline });
@@ -43,50 +42,38 @@ export function createWorkspaces({ store, api, visitQueue, context }) {
     return store.getState().workspaces.find(({ id }) => id === workspaceId);
   }
 
-  function applyPendingChanges(workspace) {
-    return Object.assign(
-      {},
-      workspace,
-      ...[...pendingChanges].filter(({ id }) => id === workspace.id),
-    );
-  }
-
-  function mergeWorkspace(changes) {
-    const current = findWorkspace(changes.id);
-    const updated = applyPendingChanges({ ...current, ...changes });
-    if (!current || shallow(current, updated)) return;
-    store.setState(({ workspaces }) => ({
-      workspaces: workspaces.map((workspace) => (workspace === current ? updated : workspace)),
-    }));
-  }
-
   function removeWorkspace(workspaceId) {
     const workspace = findWorkspace(workspaceId);
     if (isClosed || !workspace) return;
-    const { workspaces, library } = store.getState();
+    const { library } = store.getState();
     const isActive = library?.workspaceId === workspaceId;
     if (isActive) closeLibrary();
-    store.setState({
-      workspaces: workspaces.filter((other) => other !== workspace),
-      library: isActive ? null : library,
-    });
+    const otherWorkspaces = list.getConfirmed().filter(({ id }) => id !== workspaceId);
+    list.setConfirmed(otherWorkspaces, { library: isActive ? null : library });
     cacheStorage.removeByPrefix(getLibraryPrefix(userId, workspaceId));
     toasts.showToast({ message: `You're no longer a member of ${workspace.name}`, tone: 'info' });
   }
 
+  /** Repeats the request when a workspace changed during it, since the response may be older. */
+  async function fetchWorkspaces() {
+    const previousWorkspaces = list.getConfirmed();
+    const response = await api.listWorkspaces();
+    return list.getConfirmed() === previousWorkspaces ? response : fetchWorkspaces();
+  }
+
   const refreshWorkspaces = createCoalescedTask(async () => {
-    const { workspaces, invitations } = await api.listWorkspaces();
+    const { workspaces, invitations } = await fetchWorkspaces();
     for (const { id } of store.getState().workspaces) {
       if (!workspaces.some((workspace) => workspace.id === id)) removeWorkspace(id);
     }
-    store.setState({ workspaces: workspaces.map(applyPendingChanges), invitations });
+    list.setConfirmed(workspaces, { invitations });
   });
 
   return {
-    pendingChanges,
     selectWorkspace,
     findWorkspace,
-    mergeWorkspace,
+    replaceWorkspace: list.replaceWorkspace,
+    addPendingChanges: list.addPendingChanges,
     refreshWorkspaces,
     refreshLibrary: async () => liveSync?.refresh(),
     async startSync() {

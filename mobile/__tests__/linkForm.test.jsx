@@ -151,6 +151,15 @@ describe('Edit', () => {
     return context;
   }
 
+  async function timeOutEdit() {
+    const context = await openEditForm();
+    context.server.holdNextResponse('PATCH /links/:id');
+    await fillFields({ Title: 'Typed first' });
+    await pressButton('Save');
+    await advanceTime(10_000);
+    return context;
+  }
+
   async function saveAfterRemoteEdit() {
     const context = await openEditForm();
     const { id, updatedAt } = context.links.wiki;
@@ -178,6 +187,27 @@ describe('Edit', () => {
     await pressButton('Save');
 
     expect(server.tables.links).toMatchObject([{ title: 'My title', description: 'Their text' }]);
+  });
+
+  it('saves what was typed after a save that timed out but was stored', async () => {
+    const { server } = await timeOutEdit();
+
+    await fillFields({ Title: 'Typed later' });
+    await pressButton('Retry');
+
+    expect(server.tables.links).toMatchObject([{ title: 'Typed later' }]);
+  });
+
+  it("reports someone else's edit that followed a save that timed out", async () => {
+    const { server, admin } = await timeOutEdit();
+    const { id, updatedAt } = server.tables.links[0];
+    await runExternally(() =>
+      server.sendAs(admin, 'PATCH', `/links/${id}`, { description: 'Their text', updatedAt }),
+    );
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Changed by someone else')).toBeOnTheScreen();
   });
 
   it('keeps a renamed keyword as an alias', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   fillFields,
   finishSheetOpening,
   pressButton,
@@ -61,6 +62,19 @@ it('removes a member', async () => {
   await runMemberAction(/Max Member/, 'Remove member');
 
   expect(server.tables.memberships[1].status).toBe('removed');
+});
+
+it('shows the unchanged member after two overlapping changes both fail', async () => {
+  const { server } = await openWorkspaceSettings();
+  server.interceptNext('PATCH /memberships/:id', () => new Promise(() => {}));
+  server.interceptNext('DELETE /memberships/:id', () => new Promise(() => {}));
+  await runMemberAction(/Max Member/, 'Make admin');
+  await runMemberAction(/Max Member/, 'Remove member');
+
+  server.setOffline(true);
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: /Max Member/ })).toHaveTextContent(/Member$/);
 });
 
 it('lists each pasted address as invited', async () => {
