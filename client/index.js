@@ -9,3 +9,4 @@ export { serializeCachedLinks } from './library/serializeCachedLinks.js';
 export { ACCOUNT_PREFIX } from './storageKeys.js';
 export { createCoalescedTask } from './utils/createCoalescedTask.js';
 export { createJsonStorage } from './utils/createJsonStorage.js';
+export { createMemoryStorage } from './utils/createMemoryStorage.js';

@@ -35,17 +35,18 @@ function trimTrailingPunctuation(url) {
   return url.slice(0, length);
 }
 
-function normalizeTitle(text) {
+/** Turns any text into a title that `linkFormSchema` accepts. */
+export function normalizePageTitle(text) {
   return truncateText(collapseWhitespace(text.replace(HIDDEN_CHARACTERS, ' ')), MAX_TITLE_LENGTH);
 }
 
 /** The text before the URL, or else the text after it. */
 function findTitle(textBeforeUrl, textAfterUrl) {
   return (
-    normalizeTitle(textBeforeUrl)
+    normalizePageTitle(textBeforeUrl)
       .replace(PUNCTUATION_BEFORE_URL, '')
       .replace(MARKDOWN_LABEL, '$1') ||
-    normalizeTitle(textAfterUrl.replace(PUNCTUATION_AFTER_URL, ''))
+    normalizePageTitle(textAfterUrl.replace(PUNCTUATION_AFTER_URL, ''))
   );
 }
 
@@ -55,7 +56,7 @@ function findTitle(textBeforeUrl, textAfterUrl) {
  */
 export function parseSharedText({ text, title }) {
   const sharedText = (text ?? '').trim();
-  const sharedTitle = title === text ? '' : normalizeTitle(title ?? '');
+  const sharedTitle = title === text ? '' : normalizePageTitle(title ?? '');
   if (SCHEMELESS_URL.test(sharedText)) return { url: normalizeUrl(sharedText), title: sharedTitle };
 
   const match = WEB_URL.exec(sharedText);

@@ -48,7 +48,7 @@ const SCHEME_COLORS = {
 };
 
 /** Turns `#RRGGBB` into `#RRGGBBAA`. */
-export function applyOpacity(color, opacity) {
+function applyOpacity(color, opacity) {
   const alpha = Math.round(opacity * 255).toString(16);
   return color + alpha.padStart(2, '0').toUpperCase();
 }

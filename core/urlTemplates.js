@@ -12,7 +12,7 @@ export function getUrlTemplateError(template) {
   return template.match(PLACEHOLDERS) ? null : 'Add a placeholder: {*}, or {1} to {9}';
 }
 
-export function countRequiredSegments(template) {
+function countRequiredSegments(template) {
   const positions = Array.from(template.matchAll(PLACEHOLDERS), ([, name]) => Number(name) || 1);
   return Math.max(1, ...positions);
 }

@@ -87,9 +87,9 @@ export function decodeEscapes(text) {
   });
 }
 
-/** The address that opens a link in any browser. */
-export function getShareUrl({ serverUrl, workspace, link }) {
-  return `${serverUrl}/w/${workspace.slug}/${link.keyword}`;
+/** The address that opens `goPath` in any browser. */
+export function getShareUrl({ serverUrl, workspaceSlug, goPath }) {
+  return `${serverUrl}/w/${workspaceSlug}/${goPath}`;
 }
 
 function getComparableUrl(url) {

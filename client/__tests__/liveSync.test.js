@@ -22,7 +22,7 @@ describe('with the socket up', () => {
     expect(device.state.links[1]).toBe(wiki);
   });
 
-  it('searches and resolves a renamed link under its new keyword only', async () => {
+  it('searches a renamed link under its new keyword only', async () => {
     const { links, device, sendRemotely } = await startTestClient();
     device.library.searchLinks('wiki');
 
@@ -33,6 +33,19 @@ describe('with the socket up', () => {
 
     expect(device.library.searchLinks('wiki').links).toEqual([]);
     expect(device.library.searchLinks('hand').links).toMatchObject([{ keyword: 'handbook' }]);
+  });
+
+  it('resolves a renamed link under its new keyword only', async () => {
+    const { links, device, sendRemotely } = await startTestClient();
+    device.library.resolveKeyword('wiki');
+
+    await sendRemotely('PATCH', `/links/${links.wiki.id}`, {
+      keyword: 'handbook',
+      updatedAt: links.wiki.updatedAt,
+    });
+
+    expect(device.library.resolveKeyword('wiki').status).toBe('unknown');
+    expect(device.library.resolveKeyword('handbook').status).toBe('found');
   });
 
   it('makes no request while nothing changes', async () => {

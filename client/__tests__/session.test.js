@@ -54,8 +54,8 @@ it('stays signed in when the refresh fails with 503', async () => {
   expect(device.session.status).toBe('signedIn');
 });
 
-it("removes the user's data and ends the session at sign-out", async () => {
-  const { server, device } = await startTestClient();
+it("removes the user's data at sign-out", async () => {
+  const { device } = await startTestClient();
   device.client.settings.addRecentSearch('payroll');
 
   await device.client.auth.signOut();
@@ -63,6 +63,14 @@ it("removes the user's data and ends the session at sign-out", async () => {
 
   expect([...device.platform.storage.entries.keys()]).toEqual(['v1/settings']);
   expect(await device.platform.tokenStorage.loadTokens()).toBeNull();
+});
+
+it("ends the server's session at sign-out", async () => {
+  const { server, device } = await startTestClient();
+
+  await device.client.auth.signOut();
+  await advanceTime();
+
   expect(server.tables.sessions).toEqual([]);
 });
 

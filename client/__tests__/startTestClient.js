@@ -15,7 +15,7 @@ export const VISIT_ROUTE = 'POST /links/:id/visits';
 export const advanceTime = (durationMs = 0) => vi.advanceTimersByTimeAsync(durationMs);
 
 /** A device with its own storage. Its getters follow the client across `restart()`. */
-export function createDevice(server) {
+function createDevice(server) {
   const platform = {
     defaultServerUrl: 'https://go.example.test',
     httpAdapter: server.httpAdapter,

@@ -42,7 +42,7 @@ it('counts a visit once when its first response is lost', async () => {
   expect(server.tables.links[0].useCount).toBe(1);
 });
 
-it('drops a visit that the server refuses for good, and sends the next', async () => {
+it('drops a visit that the server refuses permanently, and sends the next', async () => {
   const { server, device, links } = await startTestClient();
   server.rejectNext(VISIT_ROUTE, 'not_found');
 

@@ -1,7 +1,7 @@
 const IMPORT_TIMEOUT_MS = 300_000;
 const MAIL_TIMEOUT_MS = 60_000;
 
-/** One function for each route in docs/api.md. */
+/** One function for each route in docs/api.md that a front end calls. */
 export function createEndpoints(serverUrl, sendRequest) {
   const get = (url, params) => sendRequest({ method: 'GET', url, params });
   const send = (method, url, data, options) => sendRequest({ method, url, data, ...options });

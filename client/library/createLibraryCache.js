@@ -1,6 +1,6 @@
 import { createCoalescedTask } from '../utils/createCoalescedTask.js';
 
-// Android's AsyncStorage holds 2 MB a row, which 50,000 links of the maximum size stay under.
+// Android's AsyncStorage holds 2 MB a row. A chunk of a full workspace has about 390 links.
 const CHUNK_COUNT = 128;
 const CHUNK_INDEXES = Array.from({ length: CHUNK_COUNT }, (_value, index) => index);
 

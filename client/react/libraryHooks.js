@@ -92,7 +92,7 @@ export function useSearch(query) {
   );
 }
 
-/** Fetches a link's current use count, and returns its resolution if it is an alias. */
+/** Refreshes a link's use count. `aliasResolution` is null unless the link is an alias. */
 export function useLinkDetails(link) {
   const library = useLibrary();
   useEffect(() => {

@@ -18,9 +18,15 @@ function describeResult({ memberships, skippedEmails }) {
   return { message: sentences.filter(Boolean).join('. '), tone: unsentCount ? 'error' : 'success' };
 }
 
+function getSubmitLabel({ emailCount, processedCount, isSubmitting }) {
+  if (emailCount === 0) return 'Send invitations';
+  if (isSubmitting) return `Inviting ${processedCount} of ${emailCount}`;
+  return `Invite ${formatCount(emailCount, 'person', 'people')}`;
+}
+
 /**
  * The form that invites a pasted list of addresses. Adds `emailCount`, the addresses found so far,
- * and `processedCount`, the progress of a submit.
+ * and `submitLabel`, which also shows the progress of a submit.
  */
 export function useInvitationForm({ onInvited } = {}) {
   const { api } = useAccount();
@@ -57,5 +63,10 @@ export function useInvitationForm({ onInvited } = {}) {
 
   const text = useWatch({ control: form.control, name: 'emails' });
   const emailCount = useMemo(() => parseEmailList(text).emails.length, [text]);
-  return { ...form, emailCount, processedCount };
+  const submitLabel = getSubmitLabel({
+    emailCount,
+    processedCount,
+    isSubmitting: form.isSubmitting,
+  });
+  return { ...form, emailCount, submitLabel };
 }

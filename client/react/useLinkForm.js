@@ -15,6 +15,7 @@ import { useLink, useLinksToUrl } from './libraryHooks.js';
 import { useAccess, useLibrary } from './stateHooks.js';
 import { useSchemaForm } from './useSchemaForm.js';
 
+const MAX_SAME_URL_LINKS = 3;
 const TEXT_FIELDS = ['keyword', 'url', 'title', 'description', 'urlTemplate'];
 
 function getFormValues(source) {
@@ -37,7 +38,8 @@ function hasValues(link, values) {
 /**
  * The Create and Edit form. Pass `link` to edit it, or `initialValues` to create one. Adds to
  * `useSchemaForm`: `duplicateLink`, `keywordSuggestion`, `sameUrlLinks`, `templateExample`,
- * `renamedKeyword` (the old keyword, while it can be kept as an alias) and `reloadLink`.
+ * `renamedKeyword` (the old keyword, while it can be kept as an alias), `applyKeywordSuggestion`
+ * and `reloadLink`.
  */
 export function useLinkForm({ link, initialValues = {}, onSaved }) {
   const library = useLibrary();
@@ -98,7 +100,7 @@ export function useLinkForm({ link, initialValues = {}, onSaved }) {
         if (error.code === 'duplicate_keyword') setDuplicateLinkId(error.details.linkId);
         throw error;
       } finally {
-        // Brings new tags, an alias or the duplicate, should the socket be down.
+        // Fetches new tags, an alias or the duplicate, in case the socket is down.
         library.pull().catch(rethrowUnexpectedError);
       }
     },
@@ -134,7 +136,14 @@ export function useLinkForm({ link, initialValues = {}, onSaved }) {
     reloadLink,
     duplicateLink: isDuplicate ? duplicateLink : undefined,
     keywordSuggestion: errors.keyword && !isDuplicate ? suggestKeyword(keyword) : '',
-    sameUrlLinks: useLinksToUrl(url).filter(({ id }) => id !== ownId),
+    applyKeywordSuggestion: () =>
+      form.setValue('keyword', suggestKeyword(keyword), {
+        shouldDirty: true,
+        shouldValidate: true,
+      }),
+    sameUrlLinks: useLinksToUrl(url)
+      .filter(({ id }) => id !== ownId)
+      .slice(0, MAX_SAME_URL_LINKS),
     templateExample: getUrlTemplateExample(keyword, normalizeUrl(urlTemplate)),
     renamedKeyword: canKeepAlias(keyword) ? originalLink.keyword : null,
   };

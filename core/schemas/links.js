@@ -65,7 +65,7 @@ function applyDefaultTitle(link) {
 }
 
 /** Whether `changes` holds more than `pinned` and `locked`. */
-export function hasContentChanges(changes) {
+function hasContentChanges(changes) {
   return Object.keys(contentFields).some((field) => changes[field] !== undefined);
 }
 

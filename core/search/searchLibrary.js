@@ -19,7 +19,7 @@ function moveToFront(links, firstLink) {
 }
 
 /**
- * Answers the search field. Returns:
+ * Runs the search for `query`. Returns:
  * - `links`, ranked, and `terms` to highlight in them; `isApproximate` when they match only by typo
  * - `tags` whose names match
  * - `resolution` when the query resolves as a go link (`jira/OPS-12`); its link is ranked first
@@ -48,4 +48,9 @@ export function searchLibrary({ searchIndex, keywordIndex, links: allLinks }, qu
 
   const similarLinks = findSimilarLinks(allLinks, validKeyword);
   return { ...result, links: similarLinks, isApproximate: similarLinks.length > 0 };
+}
+
+/** The go path that opens a result: the query if it resolves to `link`, otherwise the keyword. */
+export function getResultGoPath({ query, resolution, link }) {
+  return link.id === resolution?.link.id ? stripGoPrefix(query) : link.keyword;
 }

@@ -1,5 +1,5 @@
-import { getErrorMessage, rethrowUnexpectedError } from '@hopword/client';
-import { useId, useLayoutEffect, useRef, useState } from 'react';
+import { useAsyncAction } from '@hopword/client/react';
+import { useId, useLayoutEffect, useRef } from 'react';
 import { Banner } from './Banner.jsx';
 import { Button, ButtonRow } from './Button.jsx';
 import styles from './Dialog.module.css';
@@ -32,29 +32,18 @@ export function DialogActions(props) {
 
 /** Closes once `onConfirm` resolves, and stays open with the message when it throws an AppError. */
 export function ConfirmDialog({ title, confirmLabel, onConfirm, onClose, children }) {
-  const [isPending, setIsPending] = useState(false);
-  const [confirmError, setConfirmError] = useState(null);
-
-  async function confirmAction() {
-    setIsPending(true);
-    try {
-      await onConfirm();
-      onClose();
-    } catch (error) {
-      rethrowUnexpectedError(error);
-      setConfirmError(error);
-    } finally {
-      setIsPending(false);
-    }
-  }
+  const { runAction, isPending, errorMessage } = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
 
   return (
     <Dialog title={title} onClose={onClose}>
       <p>{children}</p>
-      {confirmError && <Banner tone="error">{getErrorMessage(confirmError)}</Banner>}
+      {errorMessage && <Banner tone="error">{errorMessage}</Banner>}
       <DialogActions>
         <Button onClick={onClose}>Cancel</Button>
-        <Button variant="danger" isLoading={isPending} onClick={confirmAction}>
+        <Button variant="danger" isLoading={isPending} onClick={runAction}>
           {confirmLabel}
         </Button>
       </DialogActions>

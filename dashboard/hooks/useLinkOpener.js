@@ -9,14 +9,10 @@ function isPlainClick({ ctrlKey, metaKey, shiftKey, altKey }) {
 
 function createLinkOpener({ library, toasts, slug }) {
   function getAddress(goPath) {
-    return getShareUrl({
-      serverUrl: window.location.origin,
-      workspace: { slug },
-      link: { keyword: goPath },
-    });
+    return getShareUrl({ serverUrl: window.location.origin, workspaceSlug: slug, goPath });
   }
 
-  /** Resolves locally, so that it works offline. The server explains a path that leads nowhere. */
+  /** Resolves locally, so that it works offline. The server explains a path that does not resolve. */
   function openGoPath(goPath) {
     const { status, link, destination } = library.resolveKeyword(goPath);
     if (status === 'found') library.recordVisit(link.id, 'browser');

@@ -1,9 +1,10 @@
 import { createClient } from '@hopword/client';
+import { createIndexedDbStorage } from '@hopword/client/indexedDb';
 import { BroadcastChannel, createLeaderElection } from 'broadcast-channel';
 import { v4 as createUuid } from 'uuid';
+import { createSingleWriterStorage } from './createSingleWriterStorage.js';
 import { describeDevice } from './device.js';
 import { shareSession } from './shareSession.js';
-import { createIndexedDbStorage, createSingleWriterStorage } from './storage.js';
 
 /** Nothing here needs a secure context, so the dashboard also works over plain HTTP. */
 export function createBrowserClient() {

@@ -7,7 +7,7 @@ function buildPath(pathname, parameters) {
   return query ? `${pathname}?${query}` : pathname;
 }
 
-/** Reads the library's view from a query string. A tag takes the place of the filter. */
+/** Reads the library's view from a query string. A tag replaces the filter. */
 export function parseLibraryView(search) {
   const parameters = new URLSearchParams(search);
   const tagId = parameters.get('tag');

@@ -16,7 +16,7 @@ export function createApproval({ browser, browserName, account, httpAdapter }) {
     throw new AppError('extension_missing', `Tab ${sender.tab.id} has no pending approval`);
   }
 
-  /** Gives up the access to every server but the one at `keptServerUrl`. */
+  /** Removes the host permission of every server but the one at `keptServerUrl`. */
   async function releaseServerAccess(keptServerUrl) {
     const keptOrigins = [...browser.runtime.getManifest().host_permissions];
     if (keptServerUrl) keptOrigins.push(getServerOriginPattern(keptServerUrl));

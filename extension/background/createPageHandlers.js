@@ -3,14 +3,14 @@ import { AppError, canCreateLink, filterLinks, findLinksByUrl } from '@hopword/c
 import { searchLinks } from './searchLinks.js';
 
 const MAX_LISTED_LINKS = 30;
-const MAX_SUGGESTED_LINKS = 5;
+const MAX_POPUP_SUGGESTIONS = 5;
 const SUGGESTION_FILTER_IDS = ['recent', 'favorites', 'top'];
 
 /** The first filter that has links other than `pageLinks`, or null. */
 function findSuggestions(libraryState, pageLinks) {
   for (const filterId of SUGGESTION_FILTER_IDS) {
     const links = filterLinks(filterId, libraryState).filter((link) => !pageLinks.includes(link));
-    if (links.length > 0) return { filterId, links: links.slice(0, MAX_SUGGESTED_LINKS) };
+    if (links.length > 0) return { filterId, links: links.slice(0, MAX_POPUP_SUGGESTIONS) };
   }
   return null;
 }

@@ -1,20 +1,13 @@
-import { stripGoPrefix } from '@hopword/core';
+import { getResultGoPath } from '@hopword/core';
 
-/**
- * Searches the cached library and keeps the first `limit` links. Each gets the `goPath` that opens
- * it: the query itself for the link that it resolves to (`jira/OPS-12`), otherwise its keyword.
- */
+/** Searches the cached library, and keeps the first `limit` links, each with its `goPath`. */
 export async function searchLinks(session, query, limit) {
   const library = await session.openLibrary();
   const { links, terms, resolution, isApproximate, freeKeyword } = library.searchLinks(query);
-  const addGoPath = (link) => ({
-    ...link,
-    goPath: link.id === resolution?.link.id ? stripGoPrefix(query) : link.keyword,
-  });
-  const matchCount = links.length;
+  const addGoPath = (link) => ({ ...link, goPath: getResultGoPath({ query, resolution, link }) });
   return {
     links: links.slice(0, limit).map(addGoPath),
-    matchCount,
+    matchCount: links.length,
     terms,
     isApproximate,
     freeKeyword,

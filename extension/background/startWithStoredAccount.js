@@ -5,7 +5,7 @@ import { createRouter } from './createRouter.js';
 import { listenForMessages } from './listenForMessages.js';
 import { scheduleSync } from './scheduleSync.js';
 import { createStoredAccount } from './session/createStoredAccount.js';
-import { createStorageAreaBackend } from './storageBackends.js';
+import { createStorageAreaBackend } from './createStorageAreaBackend.js';
 
 /** Starts what Chrome and Firefox have in common, and returns `{ account, router }`. */
 export function startWithStoredAccount({ browser, browserName, cacheBackend, httpAdapter }) {

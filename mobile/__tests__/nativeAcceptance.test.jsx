@@ -26,7 +26,7 @@ if (Platform.OS === 'android') {
     ]);
   });
 } else {
-  // The iOS form is Swift, which no test runs. These tests play its two outcomes.
+  // The iOS form is Swift, which no test runs. These tests simulate its two outcomes.
   it('8: lists the link that the share extension saves with the shared token', async () => {
     const { server, services } = await renderApp();
     await sendLifecycleEvent(services, 'onBackground');

@@ -168,7 +168,7 @@ describe('single sign-on', () => {
     expect(getDashboard()).toBeOnTheScreen();
   });
 
-  it('asks for an emailed code when the provider does not vouch for the address', async () => {
+  it('asks for an emailed code when the provider has not verified the address', async () => {
     const { server, services, member } = await renderWithSso();
     server.settings.isSsoEmailVerified = false;
     await returnFromBrowser(services, `code=${member.email}`);

@@ -48,7 +48,7 @@ it("changes a member's role", async () => {
   expect(server.tables.memberships[1].role).toBe('admin');
 });
 
-it('tells the last admin why they cannot step down', async () => {
+it('tells the last admin why they cannot be demoted', async () => {
   await openWorkspaceSettings();
 
   await runMemberAction(/Ada Admin/, 'Make member');

@@ -1,41 +1,27 @@
-import { useClient, useSchemaForm } from '@hopword/client/react';
-import { EMAIL_CODE_LENGTH, emailSchema } from '@hopword/core';
+import { useEmailCodeRequest } from '@hopword/client/react';
+import { EMAIL_CODE_LENGTH } from '@hopword/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { CODE_INPUT, EMAIL_INPUT } from '../utils/inputPresets';
 import { AuthScreen } from './AuthScreen';
 import { Button } from './Button';
 import { FormField } from './FormField';
 
 /**
- * Two steps that prove an address: it asks for the email and calls `onRequestCode`, then shows
+ * Two steps that verify an address: it asks for the email and calls `onRequestCode`, then shows
  * `form`, whose `email` it fills in, with the code field followed by `children`.
  */
 export function EmailCodeFlow(props) {
   const { title, description, form, submitLabel, nextField, onRequestCode, children } = props;
-  const { toasts } = useClient();
-  const [recipient, setRecipient] = useState(null);
-  const emailForm = useSchemaForm({
-    schema: emailSchema,
-    defaultValues: { email: form.getValues('email') },
-    async onSubmit({ email }) {
-      await onRequestCode({ email });
-      form.setValue('email', email);
-      setRecipient(email);
-    },
+  const { emailForm, recipientEmail, resendCode, clearRecipient } = useEmailCodeRequest({
+    initialEmail: form.getValues('email'),
+    requestCode: onRequestCode,
+    onSent: (email) => form.setValue('email', email),
   });
 
   // Going back from the second step returns to the first, where a mistyped address can be fixed.
-  usePreventRemove(recipient !== null, () => setRecipient(null));
+  usePreventRemove(recipientEmail !== null, clearRecipient);
 
-  function resendCode() {
-    toasts.runAction(async () => {
-      await onRequestCode({ email: recipient });
-      toasts.showToast({ message: 'We sent another email' });
-    });
-  }
-
-  if (recipient === null) {
+  if (recipientEmail === null) {
     return (
       <AuthScreen
         key="email"
@@ -53,7 +39,7 @@ export function EmailCodeFlow(props) {
     <AuthScreen
       key="code"
       title="Check your email"
-      description={`Enter the ${EMAIL_CODE_LENGTH}-digit code from the email to ${recipient}.`}
+      description={`Enter the ${EMAIL_CODE_LENGTH}-digit code from the email to ${recipientEmail}.`}
       form={form}
       submitLabel={submitLabel}
       footer={<Button variant="text" label="Resend code" onPress={resendCode} />}

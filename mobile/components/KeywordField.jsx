@@ -3,12 +3,10 @@ import { KEYWORD_INPUT } from '../utils/inputPresets';
 import { Chip, ChipGroup } from './Chip';
 import { FormField } from './FormField';
 
-/** The keyword of a `useLinkForm` form, with a way out of a duplicate or an invalid keyword. */
+/** The keyword of a `useLinkForm` form, with an action for a duplicate or an invalid keyword. */
 export function KeywordField({ form, ...props }) {
   const openLink = useOpenLink();
   const { duplicateLink, keywordSuggestion } = form;
-  const applySuggestion = () =>
-    form.setValue('keyword', keywordSuggestion, { shouldDirty: true, shouldValidate: true });
 
   return (
     <FormField
@@ -35,7 +33,7 @@ export function KeywordField({ form, ...props }) {
             variant="selected"
             icon="auto-fix"
             label={`Use ${keywordSuggestion}`}
-            onPress={applySuggestion}
+            onPress={form.applyKeywordSuggestion}
           />
         </ChipGroup>
       )}

@@ -3,9 +3,9 @@ import { useLinkMenu } from '../hooks/useLinkMenu';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { ActionSheet } from './ActionSheet';
 import { CardList } from './CardList';
-import { LibraryGate } from './LibraryGate';
 import { LinkRow } from './LinkRow';
 import { LinkSummary } from './LinkSummary';
+import { RequireLibrary } from './RequireLibrary';
 
 /** Links that open on a tap and show their actions on a long press. `onOpen` replaces the tap. */
 export function LinkList({ links, terms, emptyState, onOpen, ...listProps }) {
@@ -33,7 +33,7 @@ export function LinkList({ links, terms, emptyState, onOpen, ...listProps }) {
         testID="link-list"
         data={links}
         renderItem={renderRow}
-        ListEmptyComponent={<LibraryGate>{emptyState}</LibraryGate>}
+        ListEmptyComponent={<RequireLibrary>{emptyState}</RequireLibrary>}
         {...listProps}
       />
       {menuTarget && (

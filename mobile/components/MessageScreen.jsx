@@ -2,7 +2,7 @@ import { EmptyState } from './EmptyState';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
 
-/** A stack screen whose subject is missing or off limits. It takes EmptyState's props. */
+/** A stack screen whose subject is missing or not permitted. It takes EmptyState's props. */
 export function MessageScreen(props) {
   return (
     <Screen>

@@ -21,7 +21,11 @@ export function useLinkMenu() {
         navigation.dispatch(StackActions.push(name, { linkId: link.id }));
 
       function shareLink() {
-        const url = getShareUrl({ serverUrl, workspace: access.workspace, link });
+        const url = getShareUrl({
+          serverUrl,
+          workspaceSlug: access.workspace.slug,
+          goPath: link.keyword,
+        });
         sharing
           .shareText({ subject: link.title, message: `${goLink} ${url}` })
           .catch(() => toasts.showToast({ message: "Couldn't open sharing", tone: 'error' }));

@@ -4,7 +4,7 @@ import { createFakePlatformServices } from './createFakePlatformServices';
 
 export const SERVER_URL = 'https://go.example.test';
 
-/** A service's `subscribe`, with the `listeners` through which a test plays the system. */
+/** A service's `subscribe`, with the `listeners` through which a test emits system events. */
 function createEventSource() {
   const listeners = new Set();
   return {

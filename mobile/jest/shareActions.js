@@ -3,12 +3,12 @@ import { runExternally } from './interactions';
 
 export const SHARED_URL = 'https://docs.example.test/p';
 
-/** Plays another Android app that shares text to this one. */
+/** Simulates another Android app that shares text to this one. */
 export function shareText(services, text, title) {
   return runExternally(() => services.shareInbox.receiveShare({ text, title }));
 }
 
-/** Plays the iOS share extension when it keeps a draft. Signed out, it writes no `userId`. */
+/** Simulates the iOS share extension when it keeps a draft. Signed out, it writes no `userId`. */
 export async function writeDraft(services, fields) {
   const draft = {
     id: randomUUID(),

@@ -14,13 +14,13 @@ function buildSuggestion({ id, keyword, title }) {
 /** The content of widget.json: everything that the iOS and Android widgets draw. */
 export function buildWidgetContent({ libraryState, settings }) {
   const suggestedLinks = settings.widgetSuggestions ? listSuggestedLinks(libraryState) : [];
-  const hasFreeRow = settings.widgetSuggestions && suggestedLinks.length < MAX_SUGGESTED_LINKS;
+  const hasEmptyRow = settings.widgetSuggestions && suggestedLinks.length < MAX_SUGGESTED_LINKS;
   return {
     theme: buildTheme(settings.accentId),
     search: { label: 'Search', url: buildDeepLink('search', { q: '' }) },
     recent: { label: 'Recent', url: buildDeepLink('filter/recent') },
     favorites: { label: 'Favorites', url: buildDeepLink('filter/favorites') },
     suggestions: suggestedLinks.map(buildSuggestion),
-    hint: hasFreeRow ? 'Links that you open appear here' : null,
+    hint: hasEmptyRow ? 'Links that you open appear here' : null,
   };
 }

@@ -9,7 +9,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { createSharedContainerSync } from './createSharedContainerSync';
 
-/** Keeps the shared container, the shared keychain and the widget in step with the app. */
+/** Keeps the shared container, the shared keychain and the widget in sync with the app. */
 export function useSharedContainerSync() {
   const client = useClient();
   const services = useServices();

@@ -26,7 +26,7 @@ const getRouteName = (method, url) => `${method.toUpperCase()} ${url.replace(UUI
 
 /**
  * An in-memory Hopword server. Hand its `httpAdapter` and `createSocket` to the client, and change
- * its `settings` to make it misbehave. Routes are named as in docs/api.md: 'PATCH /links/:id'.
+ * its `settings` to inject faults. Routes are named as in docs/api.md: 'PATCH /links/:id'.
  */
 export function createFakeApi() {
   const settings = {

@@ -39,23 +39,23 @@ export function createSocketHub({ database, settings }) {
     return socket;
   }
 
-  const listAuthenticated = () => [...connections].filter(({ session }) => session);
+  const listAuthenticatedConnections = () => [...connections].filter(({ session }) => session);
 
   return {
     createSocket,
-    countSockets: () => listAuthenticated().length,
+    countSockets: () => listAuthenticatedConnections().length,
     dropSockets: () => [...connections].forEach((connection) => closeConnection(connection, 1006)),
 
     /** With `userId`, only that user's sockets receive the event. */
     emitEvent(workspaceId, event, userId) {
-      for (const connection of listAuthenticated()) {
+      for (const connection of listAuthenticatedConnections()) {
         const isRecipient = !userId || connection.session.userId === userId;
         if (connection.workspaceId === workspaceId && isRecipient) deliverEvent(connection, event);
       }
     },
 
     closeUnauthorizedSockets() {
-      for (const connection of listAuthenticated()) {
+      for (const connection of listAuthenticatedConnections()) {
         const closeCode = getAccessCloseCode(connection);
         if (closeCode) closeConnection(connection, closeCode);
       }

@@ -1,4 +1,5 @@
+export { createMemoryStorage } from '@hopword/client';
 export { createFakeApi } from './createFakeApi.js';
-export { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage.js';
+export { createMemoryTokenStorage } from './createMemoryTokenStorage.js';
 export { TEST_PASSWORD } from './seeding.js';
 export { createFakeTeam } from './createFakeTeam.js';

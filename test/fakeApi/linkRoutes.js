@@ -13,7 +13,7 @@ import {
   updateLinkSchema,
 } from '@hopword/core';
 import { assertPermitted, findById } from './createDatabase.js';
-import { announceTagChange, listWorkspaceRows } from './tagRoutes.js';
+import { recordTagChange, listWorkspaceRows } from './tagRoutes.js';
 
 export function getLinkAccess(database, { user, id }) {
   const link = findById(database.tables.links, id);
@@ -48,7 +48,7 @@ export function createLinkRoutes(context) {
     const tag = findByName(listWorkspaceRows(database, 'tags', workspaceId), name);
     if (tag) return tag.id;
     tables.tags.push({ id: randomUUID(), workspaceId, classificationId: null, name });
-    announceTagChange(context, workspaceId);
+    recordTagChange(context, workspaceId);
     return tables.tags.at(-1).id;
   }
 

@@ -14,7 +14,7 @@ export function listWorkspaceRows({ tables }, tableName, workspaceId) {
   return tables[tableName].filter((row) => row.workspaceId === workspaceId);
 }
 
-export function announceTagChange({ database, emitEvent }, workspaceId) {
+export function recordTagChange({ database, emitEvent }, workspaceId) {
   const workspace = findById(database.tables.workspaces, workspaceId);
   workspace.tagRevision = database.advanceRevision(workspace);
   emitEvent(workspaceId, { type: 'tag.changed' });
@@ -49,7 +49,7 @@ function createNamedRowRoutes(
       if (storedRow) return storedRow;
       assertUniqueName(row);
       database.tables[tableName].push(row);
-      announceTagChange(context, row.workspaceId);
+      recordTagChange(context, row.workspaceId);
       return row;
     },
 
@@ -57,14 +57,14 @@ function createNamedRowRoutes(
       const row = getManagedRow(request);
       const changes = parseInput(updateSchema, request.body);
       assertUniqueName({ ...row, ...changes });
-      announceTagChange(context, row.workspaceId);
+      recordTagChange(context, row.workspaceId);
       return Object.assign(row, changes);
     },
 
     [`DELETE /${tableName}/:id`]: (request) => {
       const { id, workspaceId } = getManagedRow(request);
       database.deleteRows(tableName, (row) => row.id === id);
-      onDeleted(id, announceTagChange(context, workspaceId));
+      onDeleted(id, recordTagChange(context, workspaceId));
     },
   };
 }

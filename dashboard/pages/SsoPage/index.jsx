@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@hopword/client';
-import { useClient, useSchemaForm, useSessionState } from '@hopword/client/react';
-import { AppError, emailCodeSchema } from '@hopword/core';
+import { useClient, useSessionState, useSsoConfirmationForm } from '@hopword/client/react';
+import { AppError } from '@hopword/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Navigate, useLocation } from 'react-router';
@@ -14,7 +14,8 @@ import {
   SubmitButton,
 } from '../../components/index.js';
 import { loadSsoAttempt, startSso } from '../../services/sso.js';
-import { CodeField, ConnectionBanner } from '../SignInPage/components/parts.jsx';
+import { ConnectionBanner } from '../SignInPage/components/SignInBanners.jsx';
+import { CodeField } from '../SignInPage/components/SignInFields.jsx';
 
 function ProgressStep() {
   return (
@@ -31,14 +32,9 @@ export function SsoStartPage() {
   return <ProgressStep />;
 }
 
-/** For a provider that does not vouch for the address. */
+/** For a provider that has not verified the email address. */
 function EmailConfirmationStep({ verification: { email, verificationToken }, returnPath }) {
-  const { auth } = useClient();
-  const form = useSchemaForm({
-    schema: emailCodeSchema,
-    defaultValues: { code: '' },
-    onSubmit: ({ code }) => auth.confirmSsoEmail({ verificationToken, code }),
-  });
+  const form = useSsoConfirmationForm(verificationToken);
   return (
     <StandalonePage
       title="Check your email"

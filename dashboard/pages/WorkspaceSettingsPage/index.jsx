@@ -6,7 +6,7 @@ import {
   useIsOffline,
   useSchemaForm,
 } from '@hopword/client/react';
-import { isAdmin, workspaceSchema } from '@hopword/core';
+import { isAdmin, MEMBER_PERMISSIONS, workspaceSchema } from '@hopword/core';
 import { mdiDomain, mdiExitToApp, mdiShieldAccountOutline, mdiSwapHorizontal } from '@mdi/js';
 import { useState } from 'react';
 import {
@@ -20,24 +20,6 @@ import {
   Switch,
   TextField,
 } from '../../components/index.js';
-
-const PERMISSIONS = [
-  {
-    field: 'membersCanCreate',
-    label: 'Members can create links',
-    caption: 'When off, only admins add to the library.',
-  },
-  {
-    field: 'membersCanEdit',
-    label: 'Members can edit their links',
-    caption: 'Those they created, unless locked.',
-  },
-  {
-    field: 'membersCanDelete',
-    label: 'Members can delete their links',
-    caption: 'They can also restore them from Trash.',
-  },
-];
 
 function NameForm({ workspace }) {
   const account = useAccount();
@@ -78,7 +60,7 @@ function PermissionsCard({ workspace }) {
       title="Permissions"
       caption="Admins can always change any link."
     >
-      {PERMISSIONS.map(({ field, label, caption }) => (
+      {MEMBER_PERMISSIONS.map(({ field, label, caption }) => (
         <Switch
           key={field}
           label={label}

@@ -1,5 +1,6 @@
 import { rethrowUnexpectedError } from '@hopword/client';
 import { useAccount, useAccountState, useClient, useWorkspace } from '@hopword/client/react';
+import { ROLE_LABELS } from '@hopword/core';
 import { mdiCheck, mdiChevronRight, mdiPlus } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -13,7 +14,6 @@ import {
   StandalonePage,
 } from '../../components/index.js';
 import { getNextUrl } from '../../utils/nextUrl.js';
-import { getRoleLabel } from '../../utils/roles.js';
 import { DeleteAccountButton } from '../AccountPage/components/DeleteAccountButton.jsx';
 import { CreateWorkspaceForm } from './components/CreateWorkspaceForm.jsx';
 import { InvitationList } from './components/InvitationList.jsx';
@@ -34,7 +34,7 @@ function WorkspaceList({ workspaces, onSelect }) {
           <LetterTile text={workspace.name} />
           <span className={styles.workspaceText}>
             <strong>{workspace.name}</strong>
-            <Caption as="span">{getRoleLabel(workspace.role)}</Caption>
+            <Caption as="span">{ROLE_LABELS[workspace.role]}</Caption>
           </span>
           {workspace === activeWorkspace ? (
             <Icon path={mdiCheck} label="Current" />

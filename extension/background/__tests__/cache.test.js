@@ -36,7 +36,7 @@ it('follows an alias into a template from the cache alone', async () => {
   expect(await requestUrl('http://go/JIRA/OPS-12')).toBe('https://jira.example.test/browse/OPS-12');
 });
 
-it('checks an old cache once, and then trusts it for another minute', async () => {
+it('checks an old cache once, and then treats it as fresh for another minute', async () => {
   const { requestUrl, network } = await startConnectedExtension();
   expireCache();
 

@@ -15,7 +15,7 @@ it.each(['http://go/wiki', 'https://www.google.com/search?client=firefox-b-m&q=g
   },
 );
 
-it('lets another search through', async () => {
+it('does not redirect another search', async () => {
   const { requestUrl } = await startConnectedExtension();
 
   expect(await requestUrl('https://www.google.com/search?q=go%2Fwiki+help')).toBeUndefined();

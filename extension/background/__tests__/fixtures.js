@@ -1,3 +1,4 @@
+import { createMemoryStorage } from '@hopword/client';
 import axios, { AxiosError } from 'axios';
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 import {
@@ -9,7 +10,6 @@ import {
   startTestServer,
 } from '../../../test/helpers/index.js';
 import { startFirefox } from '../firefox/startFirefox.js';
-import { createMemoryBackend } from '../storageBackends.js';
 import { createFakeBrowser, EXTENSION_URL, TAB_ID } from './createFakeBrowser.js';
 
 export const WIKI_URL = 'https://docs.example.test/wiki';
@@ -76,7 +76,7 @@ export async function startExtension({
   const team = await createTeam();
   const browser = createFakeBrowser({ target, os });
   const network = createNetwork();
-  const cacheBackend = createMemoryBackend();
+  const cacheBackend = createMemoryStorage();
   const restart = () => start({ browser, cacheBackend, httpAdapter: network.httpAdapter });
   restart();
 

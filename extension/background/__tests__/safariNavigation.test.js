@@ -19,7 +19,7 @@ it('redirects the tab when Safari searches for go/wiki', async () => {
 it.each([
   ['another search', 'https://www.google.com/search?q=go+wiki', 0],
   ['a frame', 'http://go/wiki', 3],
-])('leaves %s alone', async (_description, url, frameId) => {
+])('does not redirect %s', async (_description, url, frameId) => {
   const safari = await startFakeSafari();
 
   await safari.beginNavigation(url, frameId);

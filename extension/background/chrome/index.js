@@ -1,9 +1,9 @@
-import { createIndexedDbBackend } from '../storageBackends.js';
+import { createIndexedDbStorage } from '@hopword/client/indexedDb';
 import { startChrome } from './startChrome.js';
 
 startChrome({
   browser: chrome,
   serviceWorker: self,
-  cacheBackend: createIndexedDbBackend(),
+  cacheBackend: createIndexedDbStorage('hopword', 'cache'),
   httpAdapter: 'fetch',
 });

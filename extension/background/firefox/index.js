@@ -1,4 +1,8 @@
-import { createIndexedDbBackend } from '../storageBackends.js';
+import { createIndexedDbStorage } from '@hopword/client/indexedDb';
 import { startFirefox } from './startFirefox.js';
 
-startFirefox({ browser, cacheBackend: createIndexedDbBackend(), httpAdapter: 'fetch' });
+startFirefox({
+  browser,
+  cacheBackend: createIndexedDbStorage('hopword', 'cache'),
+  httpAdapter: 'fetch',
+});

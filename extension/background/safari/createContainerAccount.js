@@ -1,6 +1,11 @@
-import { ACCOUNT_PREFIX, createCoalescedTask, createJsonStorage } from '@hopword/client';
+import {
+  ACCOUNT_PREFIX,
+  createCoalescedTask,
+  createJsonStorage,
+  createMemoryStorage,
+} from '@hopword/client';
 import { createSession } from '../session/createSession.js';
-import { createMemoryBackend, createStorageAreaBackend } from '../storageBackends.js';
+import { createStorageAreaBackend } from '../createStorageAreaBackend.js';
 import { createNativeAdapter, readLinksFile } from './nativeHandler.js';
 
 const CONNECTION_FIELDS = ['serverUrl', 'userId', 'workspaceId'];
@@ -38,7 +43,7 @@ export function createContainerAccount(browser) {
       connection,
       httpAdapter,
       storage,
-      cacheStorage: createJsonStorage(createMemoryBackend()),
+      cacheStorage: createJsonStorage(createMemoryStorage()),
       getInitialPage: () => convertToPage({ links, cursor, syncedAt }),
       onAccessLost: () => (current?.session === session ? clearAccount() : session.close()),
     });

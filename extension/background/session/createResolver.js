@@ -14,7 +14,7 @@ function isFresh(status) {
 }
 
 /** Resolves to undefined after `timeoutMs`, while `promise` continues. */
-function waitAtMost(promise, timeoutMs) {
+function waitWithTimeout(promise, timeoutMs) {
   return pTimeout(promise, { milliseconds: timeoutMs, message: false });
 }
 
@@ -38,8 +38,11 @@ export function createResolver({ keywordCache, cacheSync }) {
     const resolution = check
       .then((changes) => resolveWithChanges(goPath, changes))
       .catch(rethrowUnexpectedError);
-    const hasAnswered = await waitAtMost(check.catch(rethrowUnexpectedError), CHECK_TIMEOUT_MS);
-    return hasAnswered && waitAtMost(resolution, PULL_TIMEOUT_MS);
+    const hasResponded = await waitWithTimeout(
+      check.catch(rethrowUnexpectedError),
+      CHECK_TIMEOUT_MS,
+    );
+    return hasResponded && waitWithTimeout(resolution, PULL_TIMEOUT_MS);
   }
 
   return async function resolveGoPath(goPath) {

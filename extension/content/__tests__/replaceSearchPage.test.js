@@ -24,7 +24,7 @@ it('stops a search for go/wiki and replaces its history entry', async () => {
 it.each([
   ['a search that Back returned to', GO_SEARCH_URL, 'back_forward'],
   ['another search', 'https://www.google.com/search?q=weather', 'navigate'],
-])('leaves %s alone', async (_description, url, navigationType) => {
+])('does not redirect %s', async (_description, url, navigationType) => {
   const window = await loadSearchPage(url, navigationType);
 
   expect(window.stop).not.toHaveBeenCalled();

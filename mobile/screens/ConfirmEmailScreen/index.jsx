@@ -1,18 +1,11 @@
-import { useClient, useSchemaForm } from '@hopword/client/react';
-import { emailCodeSchema } from '@hopword/core';
+import { useSsoConfirmationForm } from '@hopword/client/react';
 import { AuthScreen } from '../../components/AuthScreen';
 import { FormField } from '../../components/FormField';
 import { CODE_INPUT } from '../../utils/inputPresets';
 
-/** Finishes a single sign-on whose provider did not vouch for the address. */
 export function ConfirmEmailScreen({ route }) {
   const { email, verificationToken } = route.params;
-  const { auth } = useClient();
-  const form = useSchemaForm({
-    schema: emailCodeSchema,
-    defaultValues: { code: '' },
-    onSubmit: ({ code }) => auth.confirmSsoEmail({ verificationToken, code }),
-  });
+  const form = useSsoConfirmationForm(verificationToken);
 
   return (
     <AuthScreen

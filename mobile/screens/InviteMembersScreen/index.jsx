@@ -1,5 +1,5 @@
 import { useInvitationForm } from '@hopword/client/react';
-import { formatCount, ROLES } from '@hopword/core';
+import { ROLE_OPTIONS } from '@hopword/core';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -10,15 +10,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useStyles } from '../../context/ThemeContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { EMAIL_LIST_INPUT } from '../../utils/inputPresets';
-import { ROLE_LABELS } from '../../utils/roles';
-
-const ROLE_OPTIONS = ROLES.map((id) => ({ id, label: ROLE_LABELS[id] }));
-
-function getSubmitLabel({ emailCount, processedCount, isSubmitting }) {
-  if (emailCount === 0) return 'Send invitations';
-  if (isSubmitting) return `Inviting ${processedCount} of ${emailCount}`;
-  return `Invite ${formatCount(emailCount, 'person', 'people')}`;
-}
 
 export function InviteMembersScreen({ navigation }) {
   const styles = useStyles(createStyles);
@@ -32,7 +23,7 @@ export function InviteMembersScreen({ navigation }) {
   const { field: roleField } = useController({ control: form.control, name: 'role' });
 
   return (
-    <FormScreen title="Invite people" form={form} submitLabel={getSubmitLabel(form)}>
+    <FormScreen title="Invite people" form={form} submitLabel={form.submitLabel}>
       <FormField
         form={form}
         name="emails"

@@ -1,5 +1,5 @@
-import { useAuthOptions, useClient, useSchemaForm, useSessionState } from '@hopword/client/react';
-import { formatUrl, loginSchema } from '@hopword/core';
+import { useAuthOptions, useSessionState, useSignInForm } from '@hopword/client/react';
+import { formatUrl } from '@hopword/core';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,16 +14,11 @@ import { useSingleSignOn } from './hooks/useSingleSignOn';
 export function SignInScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const { sizes } = useTheme();
-  const { auth } = useClient();
   const serverUrl = useSessionState((state) => state.serverUrl);
   const isExpired = useSessionState((state) => state.status === 'expired');
   const { passwordsEnabled = true, ssoEnabled = false } = useAuthOptions() ?? {};
   const singleSignOn = useSingleSignOn();
-  const form = useSchemaForm({
-    schema: loginSchema,
-    defaultValues: { email: route.params.email, password: '' },
-    onSubmit: auth.signIn,
-  });
+  const form = useSignInForm(route.params.email);
   const openScreen = (name) => navigation.navigate(name, { email: form.getValues('email') });
 
   if (!serverUrl) {
@@ -57,7 +52,7 @@ export function SignInScreen({ navigation, route }) {
             icon="shield-key-outline"
             label="Use single sign-on"
             isBusy={singleSignOn.isPending}
-            onPress={singleSignOn.startSignIn}
+            onPress={singleSignOn.runAction}
           />
         )}
         {passwordsEnabled && (

@@ -70,7 +70,7 @@ describe('the Android widget', () => {
     ]);
   });
 
-  it('explains the free rows while it has fewer than three suggestions', async () => {
+  it('explains the empty rows while it has fewer than three suggestions', async () => {
     const { light } = await drawWidget(buildContent(['a']));
 
     expect(listTexts(light)).toContain('Links that you open appear here');
@@ -83,7 +83,7 @@ describe('the Android widget', () => {
     expect(listTapTargets(light)).toEqual(CONTROLS);
   });
 
-  it('has only the controls when it is too low for three rows', async () => {
+  it('has only the controls when its height is under three rows', async () => {
     const { light } = await drawWidget(buildContent(['a']), 110);
 
     expect(listTapTargets(light)).toEqual(CONTROLS);
@@ -121,7 +121,7 @@ describe('the Android widget', () => {
 });
 
 describe('the Android share inbox', () => {
-  it('delivers an earlier intent to its first subscriber, and asks for the launch intent', () => {
+  it('delivers an earlier intent to its first subscriber', () => {
     const [, emitChange] = ShareIntentModule.addListener.mock.lastCall;
     const onShare = jest.fn();
 
@@ -129,6 +129,13 @@ describe('the Android share inbox', () => {
     services.shareInbox.subscribe(onShare);
 
     expect(onShare.mock.calls).toEqual([[{ text: 'https://example.test', title: 'Page' }]]);
+  });
+
+  it('requests the launch intent for a new subscriber', () => {
+    ShareIntentModule.getShareIntent.mockClear();
+
+    services.shareInbox.subscribe(jest.fn());
+
     expect(ShareIntentModule.getShareIntent).toHaveBeenCalledTimes(1);
   });
 });

@@ -72,8 +72,7 @@ test('links the OpenSearch description', async ({ page }) => {
   expect(await response.text()).toContain('<OpenSearchDescription');
 });
 
-test('offers the Chrome extension for download', async ({ page, signIn }) => {
-  await signIn();
+test('offers the Chrome extension for download', async ({ page }) => {
   await page.goto('/app/settings/browser');
 
   const href = await page.getByRole('link', { name: 'Download' }).getAttribute('href');

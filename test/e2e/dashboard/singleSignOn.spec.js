@@ -40,7 +40,7 @@ test('returns to Sign in with a message and the return address when cancelled', 
   await expect(page).toHaveURL('/app/sign-in?next=%2Fgo%2Fwiki');
 });
 
-test('asks for an emailed code when the provider does not vouch for the address', async ({
+test('asks for an emailed code when the provider has not verified the address', async ({
   page,
   server,
 }) => {

@@ -40,7 +40,7 @@ test.describe('with the library open', () => {
     await expect.poll(() => readStoredText(context)).toContain('example.test/wiki');
   });
 
-  test("follows another tab's sign-out and leaves no data behind", async ({ page, context }) => {
+  test("follows another tab's sign-out and removes the stored data", async ({ page, context }) => {
     await getButton(await openTab(context, '/app/settings/account'), 'Sign out').click();
 
     await expect(getHeading(page, 'Sign in')).toBeVisible();

@@ -24,7 +24,7 @@ test('invites a pasted list of addresses', async ({ page, server, signIn }) => {
   await submitForm(
     page,
     { 'Email addresses': `"Lee, Sam" <${emails[0]}>; ${emails[1]}` },
-    'Send 2 invitations',
+    'Invite 2 people',
   );
 
   for (const email of emails) {
@@ -91,35 +91,51 @@ test('makes /go/ follow the workspace switch', async ({
   await expect.poll(getLocation).toBe(`/app/?workspace=${otherWorkspace.slug}`);
 });
 
-test('saves the name and the permissions', async ({ page, signIn, callApi }) => {
+test('saves the name', async ({ page, signIn, callApi }) => {
   await signIn();
   await page.goto('/app/settings/workspace');
-  await page.getByRole('switch', { name: 'Members can delete' }).click();
+
   await submitForm(page, { 'Workspace name': 'Platform' }, 'Save name');
 
   await expect
     .poll(() => callApi('GET', '/workspaces'))
-    .toMatchObject({ workspaces: [{ name: 'Platform', membersCanDelete: false }] });
+    .toMatchObject({ workspaces: [{ name: 'Platform' }] });
 });
 
-test('promotes one member and removes another', async ({
-  page,
-  server,
-  workspace,
-  signIn,
-  callApi,
-}) => {
-  await addTestMember(server, workspace, { displayName: 'Max' });
-  await addTestMember(server, workspace, { displayName: 'Priya' });
+test('saves a permission', async ({ page, signIn, callApi }) => {
   await signIn();
-  await page.goto('/app/settings/members');
-  await getField(page, 'Role of Max').selectOption('Admin');
-  await getButton(page, 'Remove Priya').click();
-  await getButton(page, 'Remove member').click();
+  await page.goto('/app/settings/workspace');
+
+  await page.getByRole('switch', { name: 'Members can delete' }).click();
 
   await expect
-    .poll(() => callApi('GET', `/workspaces/${workspace.id}/memberships`))
-    .toMatchObject({ memberships: [{ role: 'admin' }, { role: 'admin' }] });
+    .poll(() => callApi('GET', '/workspaces'))
+    .toMatchObject({ workspaces: [{ membersCanDelete: false }] });
+});
+
+test.describe('with a member', () => {
+  test.beforeEach(async ({ page, server, workspace, signIn }) => {
+    await addTestMember(server, workspace, { displayName: 'Max' });
+    await signIn();
+    await page.goto('/app/settings/members');
+  });
+
+  test('promotes the member', async ({ page, workspace, callApi }) => {
+    await getField(page, 'Role of Max').selectOption('Admin');
+
+    await expect
+      .poll(() => callApi('GET', `/workspaces/${workspace.id}/memberships`))
+      .toMatchObject({ memberships: [{ role: 'admin' }, { role: 'admin' }] });
+  });
+
+  test('removes the member after a confirmation', async ({ page, workspace, callApi }) => {
+    await getButton(page, 'Remove Max').click();
+    await getButton(page, 'Remove member').click();
+
+    await expect
+      .poll(() => callApi('GET', `/workspaces/${workspace.id}/memberships`))
+      .toMatchObject({ memberships: [{ displayName: 'Ada Admin' }] });
+  });
 });
 
 test('does not let the last admin leave', async ({ page, server, workspace, signIn }) => {

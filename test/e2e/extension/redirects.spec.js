@@ -58,7 +58,7 @@ test('opens the link when the browser searches for go/wiki', async ({
   }
 });
 
-test('leaves every other search alone', async ({ page, connect }) => {
+test('does not redirect any other search', async ({ page, connect }) => {
   await connect();
   await page.route(/^https:/, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<title>Results</title>' }),

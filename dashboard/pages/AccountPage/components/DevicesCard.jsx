@@ -1,4 +1,4 @@
-import { formatRelativeTime } from '@hopword/core';
+import { formatRelativeTime, getSessionName, SESSION_TYPE_LABELS } from '@hopword/core';
 import { mdiCellphone, mdiDevices, mdiMonitor, mdiPuzzleOutline } from '@mdi/js';
 import {
   Button,
@@ -11,18 +11,14 @@ import {
   LoadingState,
 } from '../../../components/index.js';
 
-const SESSION_TYPES = {
-  token: { label: 'App', icon: mdiCellphone },
-  cookie: { label: 'Browser', icon: mdiMonitor },
-  extension: { label: 'Extension', icon: mdiPuzzleOutline },
-};
+const SESSION_ICONS = { token: mdiCellphone, cookie: mdiMonitor, extension: mdiPuzzleOutline };
 
 function SessionRow({ session, onRevoke }) {
-  const { label, icon } = SESSION_TYPES[session.type];
-  const name = session.deviceName || label;
+  const label = SESSION_TYPE_LABELS[session.type];
+  const name = getSessionName(session);
   return (
     <CardRow
-      leading={<Icon path={icon} size={20} />}
+      leading={<Icon path={SESSION_ICONS[session.type]} size={20} />}
       label={name}
       caption={`${label} · Last used: ${formatRelativeTime(session.lastUsedAt)}`}
     >

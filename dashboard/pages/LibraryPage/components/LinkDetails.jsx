@@ -1,11 +1,5 @@
 import { useAccess, useLinkActions, useLinkDetails } from '@hopword/client/react';
-import {
-  formatDate,
-  formatRelativeTime,
-  formatUrl,
-  getLinkPermissions,
-  truncateText,
-} from '@hopword/core';
+import { formatUrl, getLinkPermissions, listLinkProperties, truncateText } from '@hopword/core';
 import {
   mdiContentCopy,
   mdiLinkVariant,
@@ -25,29 +19,16 @@ import { useLinkOpener } from '../../../hooks/useLinkOpener.js';
 import { getEditPath, getLibraryPath } from '../../../utils/paths.js';
 import styles from './LinkDetails.module.css';
 
-const MAX_FACT_LENGTH = 160;
+const MAX_PROPERTY_LENGTH = 160;
 
-function describeAlias({ status, destination, keyword }) {
-  if (status === 'found') return formatUrl(destination);
-  return status === 'unknown' ? `go/${keyword}, which doesn't exist yet` : 'A loop of go links';
-}
-
-function LinkFacts({ link, aliasResolution }) {
-  const facts = [
-    ['URL', formatUrl(link.url)],
-    ['Leads to', aliasResolution && describeAlias(aliasResolution)],
-    ['Template', link.urlTemplate && formatUrl(link.urlTemplate)],
-    ['Creator', link.creatorName ?? 'Former member'],
-    ['Created', formatDate(link.createdAt)],
-    ['Updated', formatRelativeTime(link.updatedAt)],
-    ['Uses', link.useCount.toLocaleString()],
-  ].filter(([, value]) => value);
+function LinkProperties({ link, aliasResolution }) {
+  const properties = listLinkProperties({ link, aliasResolution, formatAddress: formatUrl });
   return (
-    <dl className={styles.facts}>
-      {facts.map(([label, value]) => (
+    <dl className={styles.properties}>
+      {properties.map(([label, value]) => (
         <div key={label}>
           <dt>{label}</dt>
-          <dd title={value}>{truncateText(value, MAX_FACT_LENGTH)}</dd>
+          <dd title={value}>{truncateText(value, MAX_PROPERTY_LENGTH)}</dd>
         </div>
       ))}
     </dl>
@@ -161,7 +142,7 @@ export function LinkDetails({ link, onDeleted }) {
           </Chip>
         ))}
       </ChipRow>
-      <LinkFacts link={link} aliasResolution={aliasResolution} />
+      <LinkProperties link={link} aliasResolution={aliasResolution} />
     </>
   );
 }

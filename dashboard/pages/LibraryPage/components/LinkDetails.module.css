@@ -73,7 +73,7 @@
   font-size: var(--font-size-caption);
 }
 
-.facts {
+.properties {
   margin-top: var(--spacing-xs);
   padding: var(--spacing-sm) var(--spacing-lg);
   border: 1px solid var(--card-border);

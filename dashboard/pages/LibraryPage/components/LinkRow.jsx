@@ -59,7 +59,7 @@ function LinkCells({ link, goPath, destination, terms, isSelected, isExpanded })
           </Caption>
         </a>
       </div>
-      <div role="gridcell" className={styles.facts}>
+      <div role="gridcell" className={styles.metadata}>
         {link.urlTemplate && <Icon path={mdiCodeBraces} size={16} label="Has a URL template" />}
         {link.pinned && <Icon path={mdiPin} size={16} label="Pinned" />}
         {link.locked && <Icon path={mdiLock} size={16} label="Locked" />}

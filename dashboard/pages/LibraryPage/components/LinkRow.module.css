@@ -24,7 +24,7 @@
   margin: 0 6px;
 }
 
-.facts,
+.metadata,
 .tags {
   display: flex;
   flex: none;

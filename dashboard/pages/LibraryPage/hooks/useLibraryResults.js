@@ -1,5 +1,5 @@
 import { useFilteredLinks, useSearch } from '@hopword/client/react';
-import { filterLinksByTag, stripGoPrefix } from '@hopword/core';
+import { filterLinksByTag, getResultGoPath, stripGoPrefix } from '@hopword/core';
 import { useMemo } from 'react';
 
 /**
@@ -9,8 +9,7 @@ import { useMemo } from 'react';
 export function useLibraryResults({ filterId, tagId, query }) {
   const filteredLinks = useFilteredLinks(filterId);
   const search = useSearch(query);
-  const typedGoPath = stripGoPrefix(query);
-  const isSearching = typedGoPath !== '';
+  const isSearching = stripGoPrefix(query) !== '';
 
   const scopeLinks = useMemo(
     () => (tagId ? filterLinksByTag(filteredLinks, tagId) : filteredLinks),
@@ -29,7 +28,6 @@ export function useLibraryResults({ filterId, tagId, query }) {
     links: isSearching ? matchingLinks : scopeLinks,
     scopeCount: scopeLinks.length,
     hiddenMatchCount: search.links.length - matchingLinks.length,
-    /** The link that the query resolves to opens with the rest of the query, as in `jira/OPS-12`. */
-    getGoPath: (link) => (link.id === search.resolution?.link.id ? typedGoPath : link.keyword),
+    getGoPath: (link) => getResultGoPath({ query, resolution: search.resolution, link }),
   };
 }

@@ -5,7 +5,7 @@ import { getLibraryPath, parseLibraryView } from '../../../utils/paths.js';
 // Browsers throttle history updates, so the URL is not rewritten for each keystroke.
 const URL_UPDATE_DELAY_MS = 300;
 
-/** The `{ filterId, tagId, query, linkId }` in the URL. The URL's query trails the typed one. */
+/** The `{ filterId, tagId, query, linkId }` in the URL. Updates of the URL's query are debounced. */
 export function useLibraryView() {
   const navigate = useNavigate();
   const { key, search } = useLocation();

@@ -12,7 +12,7 @@ import { useLinkOpener } from '../../../hooks/useLinkOpener.js';
 import { useShortcut } from '../../../hooks/useShortcut.js';
 import { getEditPath } from '../../../utils/paths.js';
 
-/** Calls `onPress` with the link whose row or details have the focus, so stray typing changes nothing. */
+/** Calls `onPress` with the link whose row or details have the focus, so that other typing has no effect. */
 function useLinkShortcut(key, onPress) {
   const library = useLibrary();
   useShortcut(key, ({ target, repeat }) => {

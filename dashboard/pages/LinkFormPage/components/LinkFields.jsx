@@ -8,7 +8,6 @@ import {
 } from '../../../components/index.js';
 import { useLinkOpener } from '../../../hooks/useLinkOpener.js';
 
-const MAX_SAME_URL_LINKS = 3;
 const URL_INPUT_PROPS = { inputMode: 'url', ...VERBATIM_INPUT_PROPS };
 
 export function KeywordField({ form, autoFocus }) {
@@ -16,7 +15,7 @@ export function KeywordField({ form, autoFocus }) {
   const { duplicateLink, keywordSuggestion } = form;
 
   function acceptSuggestion() {
-    form.setValue('keyword', keywordSuggestion, { shouldDirty: true, shouldValidate: true });
+    form.applyKeywordSuggestion();
     form.setFocus('keyword');
   }
 
@@ -61,7 +60,7 @@ export function UrlField({ form, autoFocus }) {
       {form.sameUrlLinks.length > 0 && (
         <ChipRow role="status">
           <Caption>This URL already has a go link:</Caption>
-          {form.sameUrlLinks.slice(0, MAX_SAME_URL_LINKS).map(({ id, keyword }) => (
+          {form.sameUrlLinks.map(({ id, keyword }) => (
             <Chip key={id} icon={mdiOpenInNew} {...getAnchorProps(keyword)}>
               go/{keyword}
             </Chip>

@@ -15,11 +15,11 @@ export function UnknownKeywordNotice({ keyword }) {
   const library = useLibrary();
   const { getAddress } = useLinkOpener();
   const similarLinks = useSimilarLinks(keyword);
-  const isTaken = useLibraryState(() => Boolean(library.findLinkByKeyword(keyword)));
+  const isInUse = useLibraryState(() => Boolean(library.findLinkByKeyword(keyword)));
   return (
     <>
       <Banner>
-        go/{keyword} {isTaken ? 'is already a go link' : "doesn't exist yet"}
+        go/{keyword} {isInUse ? 'is already a go link' : "doesn't exist yet"}
       </Banner>
       {similarLinks.length > 0 && (
         <Card title="Did you mean">

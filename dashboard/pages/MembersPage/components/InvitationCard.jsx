@@ -1,10 +1,9 @@
 import { useInvitationForm } from '@hopword/client/react';
-import { formatCount } from '@hopword/core';
+import { ROLE_OPTIONS } from '@hopword/core';
 import { mdiEmailPlusOutline } from '@mdi/js';
 import { useController } from 'react-hook-form';
 import {
   ButtonRow,
-  Caption,
   Card,
   Form,
   FormError,
@@ -14,11 +13,9 @@ import {
   UnsavedChangesGuard,
   VERBATIM_INPUT_PROPS,
 } from '../../../components/index.js';
-import { ROLE_OPTIONS } from '../../../utils/roles.js';
 
 export function InvitationCard() {
   const form = useInvitationForm();
-  const { emailCount, processedCount, isSubmitting } = form;
   const { field: roleField } = useController({ control: form.control, name: 'role' });
   return (
     <Card
@@ -44,15 +41,16 @@ export function InvitationCard() {
         />
         <FormError form={form} />
         <ButtonRow>
-          <SubmitButton form={form} requiresConnection>
-            Send {emailCount > 1 ? formatCount(emailCount, 'invitation') : 'invitation'}
+          <SubmitButton
+            form={form}
+            requiresConnection
+            aria-live={form.isSubmitting ? 'polite' : 'off'}
+          >
+            {form.submitLabel}
           </SubmitButton>
-          <Caption role="status">
-            {isSubmitting && processedCount > 0 && `Sent ${processedCount} of ${emailCount}`}
-          </Caption>
         </ButtonRow>
       </Form>
-      <UnsavedChangesGuard hasChanges={emailCount > 0} />
+      <UnsavedChangesGuard hasChanges={form.emailCount > 0} />
     </Card>
   );
 }

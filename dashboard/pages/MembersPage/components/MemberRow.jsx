@@ -1,5 +1,5 @@
 import { useIsOffline, useWorkspace } from '@hopword/client/react';
-import { formatRelativeTime } from '@hopword/core';
+import { formatRelativeTime, ROLE_OPTIONS } from '@hopword/core';
 import { mdiClose } from '@mdi/js';
 import { useState } from 'react';
 import {
@@ -10,7 +10,6 @@ import {
   InlineSelect,
   LetterTile,
 } from '../../../components/index.js';
-import { ROLE_OPTIONS } from '../../../utils/roles.js';
 
 function describeInvitation({ emailSentAt }) {
   return emailSentAt

@@ -1,11 +1,5 @@
-import { useClient, useSchemaForm } from '@hopword/client/react';
-import {
-  emailSchema,
-  MIN_PASSWORD_LENGTH,
-  passwordResetSchema,
-  registrationSchema,
-} from '@hopword/core';
-import { useState } from 'react';
+import { useClient, useEmailCodeRequest, useSchemaForm } from '@hopword/client/react';
+import { MIN_PASSWORD_LENGTH, passwordResetSchema, registrationSchema } from '@hopword/core';
 import {
   Button,
   Form,
@@ -15,14 +9,10 @@ import {
   SubmitButton,
   TextField,
 } from '../../../components/index.js';
-import {
-  Alternatives,
-  CodeField,
-  ConnectionBanner,
-  EmailField,
-  SsoButton,
-  SsoErrorBanner,
-} from './parts.jsx';
+import { SecondaryActions } from './SecondaryActions.jsx';
+import { ConnectionBanner, SsoErrorBanner } from './SignInBanners.jsx';
+import { CodeField, EmailField } from './SignInFields.jsx';
+import { SsoButton } from './SsoButton.jsx';
 
 function getFlow(mode, auth) {
   if (mode === 'registration') {
@@ -45,18 +35,12 @@ function getFlow(mode, auth) {
   };
 }
 
-function ConfirmationStep({ flow, email, onEmailChange }) {
-  const { toasts } = useClient();
+function ConfirmationStep({ flow, email, onResend, onEmailChange }) {
   const form = useSchemaForm({
     schema: flow.schema,
     defaultValues: { email, code: '', displayName: '', password: '' },
     onSubmit: flow.confirmCode,
   });
-
-  async function resendCode() {
-    await flow.requestCode({ email });
-    toasts.showToast({ message: 'Sent a new code' });
-  }
 
   return (
     <StandalonePage
@@ -85,14 +69,14 @@ function ConfirmationStep({ flow, email, onEmailChange }) {
         <FormError form={form} />
         <SubmitButton form={form}>{flow.submitLabel}</SubmitButton>
       </Form>
-      <Alternatives>
-        <Button variant="link" onClick={() => toasts.runAction(resendCode)}>
+      <SecondaryActions>
+        <Button variant="link" onClick={onResend}>
           Send a new code
         </Button>
         <Button variant="link" onClick={onEmailChange}>
           Go back
         </Button>
-      </Alternatives>
+      </SecondaryActions>
     </StandalonePage>
   );
 }
@@ -107,22 +91,20 @@ export function EmailCodeFlow({
   children,
 }) {
   const flow = getFlow(mode, useClient().auth);
-  const [recipientEmail, setRecipientEmail] = useState(null);
-  const form = useSchemaForm({
-    schema: emailSchema,
-    defaultValues: { email: initialEmail },
-    async onSubmit({ email }) {
-      await flow.requestCode({ email });
-      setRecipientEmail(email);
-    },
-  });
+  const {
+    emailForm: form,
+    recipientEmail,
+    resendCode,
+    clearRecipient,
+  } = useEmailCodeRequest({ initialEmail, requestCode: flow.requestCode });
 
   if (recipientEmail) {
     return (
       <ConfirmationStep
         flow={flow}
         email={recipientEmail}
-        onEmailChange={() => setRecipientEmail(null)}
+        onResend={resendCode}
+        onEmailChange={clearRecipient}
       />
     );
   }
@@ -142,14 +124,14 @@ export function EmailCodeFlow({
       {mode === 'registration' && options?.ssoEnabled && (
         <SsoButton hasPendingPage={hasPendingPage} />
       )}
-      <Alternatives>
+      <SecondaryActions>
         <Button
           variant="link"
           onClick={() => onStepChange({ mode: 'signIn', email: form.getValues('email') })}
         >
           Sign in instead
         </Button>
-      </Alternatives>
+      </SecondaryActions>
     </StandalonePage>
   );
 }

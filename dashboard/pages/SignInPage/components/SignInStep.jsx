@@ -1,5 +1,4 @@
-import { useClient, useIsOffline, useSchemaForm, useSessionState } from '@hopword/client/react';
-import { loginSchema } from '@hopword/core';
+import { useClient, useIsOffline, useSessionState, useSignInForm } from '@hopword/client/react';
 import {
   Banner,
   Button,
@@ -10,17 +9,16 @@ import {
   StandalonePage,
   SubmitButton,
 } from '../../../components/index.js';
-import { Alternatives, ConnectionBanner, EmailField, SsoButton, SsoErrorBanner } from './parts.jsx';
+import { SecondaryActions } from './SecondaryActions.jsx';
+import { ConnectionBanner, SsoErrorBanner } from './SignInBanners.jsx';
+import { EmailField } from './SignInFields.jsx';
+import { SsoButton } from './SsoButton.jsx';
 
 export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange, children }) {
   const { auth, toasts } = useClient();
   const isOffline = useIsOffline();
   const isExpired = useSessionState((state) => state.status === 'expired');
-  const form = useSchemaForm({
-    schema: loginSchema,
-    defaultValues: { email: initialEmail, password: '' },
-    onSubmit: auth.signIn,
-  });
+  const form = useSignInForm(initialEmail);
   const hasPasswordForm = options ? options.passwordsEnabled : isOffline;
   // Signing out of an expired session removes its cached links from this browser.
   const signOutButton = (
@@ -62,14 +60,14 @@ export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange
         />
       )}
       {hasPasswordForm && (
-        <Alternatives>
+        <SecondaryActions>
           <Button variant="link" onClick={() => changeMode('registration')}>
             Create an account
           </Button>
           <Button variant="link" onClick={() => changeMode('passwordReset')}>
             Reset password
           </Button>
-        </Alternatives>
+        </SecondaryActions>
       )}
     </StandalonePage>
   );

@@ -1,4 +1,4 @@
-import { getUrlError, MAX_TITLE_LENGTH, collapseWhitespace, truncateText } from '@hopword/core';
+import { getUrlError, normalizePageTitle } from '@hopword/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { browser } from '../../../utils/browser.js';
 import { sendMessage } from '../../../utils/sendMessage.js';
@@ -7,10 +7,7 @@ import { sendMessage } from '../../../utils/sendMessage.js';
 async function getCurrentPage() {
   const [tab] = await browser.tabs.query({ active: true, currentWindow: true });
   if (!tab?.url || getUrlError(tab.url)) return null;
-  return {
-    url: tab.url,
-    title: truncateText(collapseWhitespace(tab.title ?? ''), MAX_TITLE_LENGTH),
-  };
+  return { url: tab.url, title: normalizePageTitle(tab.title ?? '') };
 }
 
 async function loadOverview() {

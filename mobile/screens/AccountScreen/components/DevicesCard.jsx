@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@hopword/client';
 import { useSessions } from '@hopword/client/react';
-import { formatRelativeTime } from '@hopword/core';
+import { formatRelativeTime, getSessionName } from '@hopword/core';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -10,17 +10,12 @@ import { SettingsCard } from '../../../components/SettingsCard';
 import { useTheme } from '../../../context/ThemeContext';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
-const SESSION_TYPES = {
-  token: { icon: 'cellphone', defaultName: 'App' },
-  cookie: { icon: 'monitor', defaultName: 'Browser' },
-  extension: { icon: 'puzzle-outline', defaultName: 'Extension' },
-};
+const SESSION_ICONS = { token: 'cellphone', cookie: 'monitor', extension: 'puzzle-outline' };
 
 function DeviceRow({ session, onRevoke }) {
   const { settingsRow } = useTheme();
   const runConfirmedAction = useConfirmedAction();
-  const { icon, defaultName } = SESSION_TYPES[session.type];
-  const name = session.deviceName ?? defaultName;
+  const name = getSessionName(session);
   const confirmation = {
     title: `Sign out ${name}?`,
     message: 'It loses access at once.',
@@ -29,7 +24,7 @@ function DeviceRow({ session, onRevoke }) {
 
   return (
     <View style={settingsRow}>
-      <Icon name={icon} color="secondaryText" />
+      <Icon name={SESSION_ICONS[session.type]} color="secondaryText" />
       <RowText
         label={name}
         caption={

@@ -1,24 +1,11 @@
-import { formatDate, formatRelativeTime } from '@hopword/core';
+import { listLinkProperties } from '@hopword/core';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useStyles } from '../../../context/ThemeContext';
 
-function describeResolution({ status, destination, keyword }) {
-  if (status === 'found') return destination;
-  return status === 'unknown' ? `go/${keyword}, which doesn't exist` : 'Itself, in a circle';
-}
-
 export function LinkProperties({ link, aliasResolution }) {
   const styles = useStyles(createStyles);
-  const properties = [
-    ['URL', link.url],
-    aliasResolution && ['Leads to', describeResolution(aliasResolution)],
-    link.urlTemplate && ['Template', link.urlTemplate],
-    ['Creator', link.creatorName ?? 'Former member'],
-    ['Created', formatDate(link.createdAt)],
-    ['Updated', formatRelativeTime(link.updatedAt)],
-    ['Uses', link.useCount.toLocaleString()],
-  ].filter(Boolean);
+  const properties = listLinkProperties({ link, aliasResolution });
 
   return (
     <View style={styles.card}>

@@ -1,5 +1,5 @@
 import { useClient, useSearch } from '@hopword/client/react';
-import { stripGoPrefix } from '@hopword/core';
+import { getResultGoPath, stripGoPrefix } from '@hopword/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useOpenLink } from '../../../hooks/useOpenLink';
@@ -11,7 +11,6 @@ export function useLinkSearch(initialQuery) {
   const openLink = useOpenLink();
   const [query, setQuery] = useState(initialQuery);
   const result = useSearch(query);
-  const goPath = stripGoPrefix(query);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => settings.addRecentSearch(query)),
@@ -20,7 +19,7 @@ export function useLinkSearch(initialQuery) {
 
   function openResult(link) {
     settings.addRecentSearch(query);
-    if (link) openLink(link.id === result.resolution?.link.id ? goPath : link.keyword);
+    if (link) openLink(getResultGoPath({ query, resolution: result.resolution, link }));
   }
 
   function clearQuery() {
@@ -30,7 +29,7 @@ export function useLinkSearch(initialQuery) {
 
   return {
     query,
-    hasQuery: goPath !== '',
+    hasQuery: stripGoPrefix(query) !== '',
     result,
     setQuery,
     clearQuery,

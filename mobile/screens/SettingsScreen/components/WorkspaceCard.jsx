@@ -1,10 +1,9 @@
 import { useAccess, useAccount, useAccountState } from '@hopword/client/react';
-import { formatCount, isAdmin } from '@hopword/core';
+import { formatCount, isAdmin, ROLE_LABELS } from '@hopword/core';
 import { useNavigation } from '@react-navigation/native';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { ROLE_LABELS } from '../../../utils/roles';
 
 export function WorkspaceCard() {
   const navigation = useNavigation();

@@ -73,10 +73,15 @@ function defineAndroidTests() {
     expect(screen.getByText('This page already has go/plan')).toBeOnTheScreen();
   });
 
-  it('suggests no keyword that is taken, and refuses it when typed', async () => {
+  it('suggests no keyword that is in use', async () => {
     const { services } = await renderApp({ links: [{ keyword: 'q3-plan' }] });
     await shareText(services, SHARED_TEXT);
     expect(getKeywordField()).toHaveDisplayValue('');
+  });
+
+  it('refuses a keyword that is in use', async () => {
+    const { services } = await renderApp({ links: [{ keyword: 'q3-plan' }] });
+    await shareText(services, SHARED_TEXT);
 
     await fillFields({ Keyword: 'q3-plan' });
     await pressButton('Save');
@@ -185,7 +190,7 @@ function defineIosTests() {
     expect(await countDrafts(services)).toBe(1);
   });
 
-  it('holds a draft back until the app is online', async () => {
+  it('defers a draft until the app is online', async () => {
     const context = await renderApp();
     await setAirplaneMode(context, true);
     await writeDraft(context.services);

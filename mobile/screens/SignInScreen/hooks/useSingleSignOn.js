@@ -1,8 +1,6 @@
-import { getErrorMessage, rethrowUnexpectedError } from '@hopword/client';
-import { useClient } from '@hopword/client/react';
+import { useAsyncAction, useClient } from '@hopword/client/react';
 import { AppError } from '@hopword/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 
 async function runSingleSignOn({ auth, singleSignOn }) {
@@ -19,22 +17,9 @@ export function useSingleSignOn() {
   const { auth } = useClient();
   const { singleSignOn } = useServices();
   const navigation = useNavigation();
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
 
-  async function startSignIn() {
-    setIsPending(true);
-    setErrorMessage(null);
-    try {
-      const verification = await runSingleSignOn({ auth, singleSignOn });
-      if (verification) navigation.navigate('ConfirmEmail', verification);
-    } catch (error) {
-      rethrowUnexpectedError(error);
-      setErrorMessage(getErrorMessage(error));
-    } finally {
-      setIsPending(false);
-    }
-  }
-
-  return { startSignIn, isPending, errorMessage };
+  return useAsyncAction(async () => {
+    const verification = await runSingleSignOn({ auth, singleSignOn });
+    if (verification) navigation.navigate('ConfirmEmail', verification);
+  });
 }

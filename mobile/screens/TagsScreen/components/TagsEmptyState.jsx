@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../components/EmptyState';
-import { LibraryGate } from '../../../components/LibraryGate';
+import { RequireLibrary } from '../../../components/RequireLibrary';
 
 export function TagsEmptyState({ query, canManage }) {
   const navigation = useNavigation();
@@ -11,13 +11,13 @@ export function TagsEmptyState({ query, canManage }) {
     onPress: () => navigation.navigate('TagForm', { name: query }),
   };
   return (
-    <LibraryGate>
+    <RequireLibrary>
       <EmptyState
         icon="tag-multiple-outline"
         title={query ? 'No tags match' : 'No tags yet'}
         hint="Tags group links by department, topic or project. Add one when you save a link."
         action={addAction}
       />
-    </LibraryGate>
+    </RequireLibrary>
   );
 }

@@ -1,8 +1,8 @@
+import { ROLE_LABELS } from '@hopword/core';
 import { CardRow } from '../../../components/CardRow';
 import { Icon } from '../../../components/Icon';
 import { LetterTile } from '../../../components/LetterTile';
 import { RowText } from '../../../components/RowText';
-import { ROLE_LABELS } from '../../../utils/roles';
 
 export function WorkspaceRow({ workspace, isActive, onPress }) {
   return (

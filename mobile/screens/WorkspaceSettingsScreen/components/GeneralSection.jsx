@@ -1,15 +1,10 @@
 import { useAccount, useClient, useWorkspace } from '@hopword/client/react';
+import { MEMBER_PERMISSIONS } from '@hopword/core';
 import { useNavigation } from '@react-navigation/native';
 import { LetterTile } from '../../../components/LetterTile';
 import { ScrollContent } from '../../../components/Screen';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow, ToggleRow } from '../../../components/SettingsRow';
-
-const PERMISSIONS = [
-  { field: 'membersCanCreate', label: 'Members can create links' },
-  { field: 'membersCanEdit', label: 'Members can edit their links' },
-  { field: 'membersCanDelete', label: 'Members can delete their links' },
-];
 
 export function GeneralSection() {
   const navigation = useNavigation();
@@ -33,7 +28,7 @@ export function GeneralSection() {
         title="Permissions"
         caption="Only admins change a locked link"
       >
-        {PERMISSIONS.map(({ field, label }) => (
+        {MEMBER_PERMISSIONS.map(({ field, label }) => (
           <ToggleRow
             key={field}
             label={label}

@@ -1,8 +1,8 @@
+import { ROLE_LABELS } from '@hopword/core';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { LetterTile } from '../../../components/LetterTile';
 import { RowText } from '../../../components/RowText';
-import { ROLE_LABELS } from '../../../utils/roles';
 
 /** A member's or an invitation's tile, name and role, as the children of a row. */
 export function MemberSummary({ membership: { displayName, email, role, status, emailSentAt } }) {

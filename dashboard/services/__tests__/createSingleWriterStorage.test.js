@@ -1,21 +1,17 @@
+import { createMemoryStorage } from '@hopword/client';
 import { describe, expect, it } from 'vitest';
-import { createSingleWriterStorage } from '../storage.js';
+import { createSingleWriterStorage } from '../createSingleWriterStorage.js';
 
 function createFollower(storedValues) {
-  const disk = new Map(Object.entries(storedValues));
-  const backend = {
-    multiGet: async (keys) => keys.map((key) => [key, disk.get(key)]),
-    multiSet: async (entries) => entries.forEach(([key, value]) => disk.set(key, value)),
-    multiRemove: async (keys) => keys.forEach((key) => disk.delete(key)),
-    getAllKeys: async () => [...disk.keys()],
-  };
+  const backend = createMemoryStorage();
+  for (const [key, value] of Object.entries(storedValues)) backend.entries.set(key, value);
   let grantLeadership;
   const leadership = new Promise((resolve) => {
     grantLeadership = resolve;
   });
   return {
     storage: createSingleWriterStorage(backend, leadership),
-    readDisk: () => Object.fromEntries(disk),
+    readDisk: () => Object.fromEntries(backend.entries),
     becomeLeader() {
       grantLeadership();
       return leadership;

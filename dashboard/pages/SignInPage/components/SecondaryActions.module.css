@@ -1,4 +1,4 @@
-.alternatives {
+.row {
   display: flex;
   flex-wrap: wrap;
   justify-content: space-evenly;

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the client uses. Tests read and damage it through `entries`. */
+/** A backend for `createJsonStorage` that keeps its values in the Map `entries`. */
 export function createMemoryStorage() {
   const entries = new Map();
   return {
@@ -7,18 +7,5 @@ export function createMemoryStorage() {
     multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
     multiSet: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
     multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
-  };
-}
-
-export function createMemoryTokenStorage() {
-  let storedTokens = null;
-  return {
-    loadTokens: async () => storedTokens,
-    async saveTokens(tokens) {
-      storedTokens = tokens;
-    },
-    async clearTokens() {
-      storedTokens = null;
-    },
   };
 }

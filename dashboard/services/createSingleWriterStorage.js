@@ -1,19 +1,3 @@
-import { createStore, delMany, getMany, keys as listKeys, setMany } from 'idb-keyval';
-
-/** The client's storage backend, in IndexedDB. Each call is one transaction. */
-export function createIndexedDbStorage(databaseName) {
-  const store = createStore(databaseName, 'entries');
-  return {
-    async multiGet(keys) {
-      const values = await getMany(keys, store);
-      return keys.map((key, index) => [key, values[index]]);
-    },
-    multiSet: (entries) => setMany(entries, store),
-    multiRemove: (keys) => delMany(keys, store),
-    getAllKeys: () => listKeys(store),
-  };
-}
-
 /**
  * Lets one tab at a time write to `backend`, since two could pair a new cursor with an old chunk.
  * Until `leadership` resolves, writes are buffered; dropping them would leave gaps behind this

@@ -1,1 +1,0 @@
-export const ROLE_LABELS = { member: 'Member', admin: 'Admin' };
