@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import {
+  invitationBatchSchema,
   invitationFormSchema,
+  invitationSchema,
   parseEmailList,
   registrationSchema,
   serverAddressSchema,
@@ -19,6 +21,10 @@ describe('account schemas', () => {
     expect(registrationSchema.parse({ ...REGISTRATION, email: ' A@Example.TEST ' }).email).toBe(
       'a@example.test',
     );
+  });
+
+  it.each(['1234567', '123456789'])('refuses the code %s', (code) => {
+    expect(registrationSchema.safeParse({ ...REGISTRATION, code }).success).toBe(false);
   });
 
   it('accepts a code that was pasted with a space', () => {
@@ -51,6 +57,24 @@ describe('account schemas', () => {
     ['https://trusted.example.test@other.example.test', 'https://other.example.test'],
   ])('reduces the server address %s to its origin', (serverUrl, expectedUrl) => {
     expect(serverAddressSchema.parse({ serverUrl }).serverUrl).toBe(expectedUrl);
+  });
+});
+
+describe('invitation schemas', () => {
+  const email = 'a@example.test';
+
+  it('defaults to the member role', () => {
+    expect(invitationSchema.parse({ email }).role).toBe('member');
+    expect(invitationBatchSchema.parse({ emails: [email] }).role).toBe('member');
+  });
+
+  it.each([
+    [100, true],
+    [101, false],
+  ])('treats a batch of %i addresses as valid: %s', (length, isValid) => {
+    const emails = Array(length).fill(email);
+
+    expect(invitationBatchSchema.safeParse({ emails }).success).toBe(isValid);
   });
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createLinkSchema, linkFormSchema, updateLinkSchema } from '../index.js';
+import { createLinkSchema, linkFormSchema, updateLinkSchema, visitSchema } from '../index.js';
 
 const VALID_INPUT = { keyword: 'wiki', url: 'https://docs.example.test' };
 const parseField = (field, value) => linkFormSchema.safeParse({ ...VALID_INPUT, [field]: value });
@@ -38,6 +38,7 @@ describe('linkFormSchema', () => {
     ['url', 'tel:911', 'Use an http or https address'],
     ['url', 'ftp://example.test', 'Use an http or https address'],
     ['url', 'https://example.test/a\nb', 'Remove the line break or hidden character'],
+    ['url', 'https://example.test:65536', 'Enter a web address, such as docs.example.com'],
     ['url', 'not a url', 'Enter a web address, such as docs.example.com'],
     ['url', 'https://', 'Enter a web address, such as docs.example.com'],
     [
@@ -62,6 +63,16 @@ describe('linkFormSchema', () => {
   ])('limits %s to a length of %i', (field, maxLength, buildValue) => {
     expect(parseField(field, buildValue(maxLength)).success).toBe(true);
     expect(parseField(field, buildValue(maxLength + 1)).success).toBe(false);
+  });
+
+  it('removes a repeated tag id', () => {
+    const tagId = randomUUID();
+
+    expect(parseField('tagIds', [tagId, tagId]).data.tagIds).toEqual([tagId]);
+  });
+
+  it('gives an alias its target as the default title', () => {
+    expect(parseField('url', 'go/handbook').data.title).toBe('go/handbook');
   });
 
   it('counts new tags towards the tag limit', () => {
@@ -91,5 +102,17 @@ describe('updateLinkSchema', () => {
       pinned: true,
       locked: false,
     });
+  });
+});
+
+describe('visitSchema', () => {
+  it.each([
+    ['1969-12-31T23:59:59Z', false],
+    ['1970-01-01T00:00:00Z', true],
+    ['9999-01-01T00:00:00Z', false],
+  ])('treats visitedAt %s as valid: %s', (visitedAt, isValid) => {
+    const visit = { id: randomUUID(), visitedAt, source: 'app' };
+
+    expect(visitSchema.safeParse(visit).success).toBe(isValid);
   });
 });

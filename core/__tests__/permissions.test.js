@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { canApplyLinkChanges, canCreateLink, canDeleteLink, canEditLink } from '../index.js';
+import {
+  canApplyLinkChanges,
+  canCreateLink,
+  canDeleteLink,
+  canEditLink,
+  getLinkPermissions,
+} from '../index.js';
 
 const ALL_ON = { membersCanCreate: true, membersCanEdit: true, membersCanDelete: true };
 
@@ -40,12 +46,35 @@ describe('canCreateLink', () => {
   });
 });
 
+describe('getLinkPermissions', () => {
+  it('decides each action by its own rule', () => {
+    const access = buildAccess({ permissions: { membersCanDelete: false } });
+
+    expect(getLinkPermissions(access)).toEqual({
+      canEdit: true,
+      canDelete: false,
+      canPin: false,
+      canLock: false,
+    });
+  });
+});
+
 describe('canApplyLinkChanges', () => {
   it.each(['pinned', 'locked'])('lets only an admin change %s', (field) => {
     const changes = { [field]: true };
 
     expect(canApplyLinkChanges({ ...buildAccess({ role: 'admin' }), changes })).toBe(true);
     expect(canApplyLinkChanges({ ...buildAccess({}), changes })).toBe(false);
+  });
+
+  it.each(['pinned', 'locked'])('refuses %s: false from a member', (field) => {
+    expect(canApplyLinkChanges({ ...buildAccess({}), changes: { [field]: false } })).toBe(false);
+  });
+
+  it("refuses a member's change to another user's link", () => {
+    const access = buildAccess({ isCreator: false });
+
+    expect(canApplyLinkChanges({ ...access, changes: { title: 'New' } })).toBe(false);
   });
 
   it('requires the permission to create for keeping an alias', () => {

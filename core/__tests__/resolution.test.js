@@ -48,6 +48,7 @@ describe('resolveKeyword', () => {
     ['meetingnotes', 'https://notes.example.test/?view=all#today'],
     ['meeting.notes', 'https://notes.example.test/?view=all#today'],
     ['meeting-notes/May?a=1', 'https://notes.example.test/May?view=all&a=1#today'],
+    ['meeting-notes#may', 'https://notes.example.test/?view=all#may'],
     ['on_call', 'https://underscore.example.test'],
     ['jira', 'https://jira.example.test'],
     ['jira/OPS-12', 'https://jira.example.test/browse/OPS-12'],

@@ -1,12 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  createKeywordIndex,
-  createSearchIndex,
-  getMatchContext,
-  highlightMatches,
-  searchLibrary,
-} from '../index.js';
+import { createKeywordIndex, createSearchIndex, getResultGoPath, searchLibrary } from '../index.js';
 import { buildLink, listKeywords } from './buildLink.js';
 
 const TAGS = [
@@ -28,11 +22,11 @@ const LINKS = [
   { keyword: 'wiki', title: 'Team guide', tagIds: ['engineering'] },
 ].map(buildLink);
 
-function createSearch() {
+function createSearch(links = LINKS) {
   const source = {
-    links: LINKS,
-    searchIndex: createSearchIndex({ links: LINKS, tags: TAGS }),
-    keywordIndex: createKeywordIndex(LINKS),
+    links,
+    searchIndex: createSearchIndex({ links, tags: TAGS }),
+    keywordIndex: createKeywordIndex(links),
   };
   return (query) => searchLibrary(source, query);
 }
@@ -66,12 +60,24 @@ describe('searchLibrary', () => {
     ]);
   });
 
-  it.each(['wkii', 'iwki', 'wiik', 'viki', 'wki', 'wikki'])('forgives the typo in %s', (query) => {
+  it.each(['wkii', 'iwki', 'wiik', 'viki', 'wki', 'wikki'])('tolerates the typo in %s', (query) => {
     expect(runSearch(query)).toMatchObject({ links: [{ keyword: 'wiki' }], isApproximate: true });
   });
 
-  it('does not forgive two typos', () => {
+  it('does not tolerate two typos', () => {
     expect(runSearch('wxyi').links).toEqual([]);
+  });
+
+  it('tolerates no typo in a query of two characters', () => {
+    expect(runSearch('wk').links).toEqual([]);
+  });
+
+  it('ranks the link that the query resolves to above the text matches', () => {
+    const links = [{ keyword: 'guide', title: 'Oncall guide' }, { keyword: 'on-call' }].map(
+      buildLink,
+    );
+
+    expect(listKeywords(createSearch(links)('oncall').links)).toEqual(['on-call', 'guide']);
   });
 
   it('resolves a query that has a path', () => {
@@ -117,35 +123,30 @@ describe('searchLibrary', () => {
   });
 });
 
-describe('highlightMatches', () => {
-  const markMatches = (text, terms) =>
-    highlightMatches(text, terms)
-      .map((part) => (part.isMatch ? `[${part.text}]` : part.text))
-      .join('');
+describe('createSearchIndex', () => {
+  const createIndex = () => createSearchIndex({ links: LINKS, tags: TAGS });
 
-  it.each([
-    ['monitoring on', ['on'], 'm[on]itoring [on]'],
-    ['Café menu', ['cafe'], '[Café] menu'],
-    ['😀 Große Liste', ['liste'], '😀 Große [Liste]'],
-    ['roadmap', ['road', 'adm'], '[roadm]ap'],
-  ])('marks %j for the terms %j', (text, terms, expectedText) => {
-    expect(markMatches(text, terms)).toBe(expectedText);
+  it('ranks the exact keyword above a prefix match with more uses', () => {
+    expect(createIndex().search('on').links[0].keyword).toBe('on');
+  });
+
+  it('finds a link that was added after the same query', () => {
+    const searchIndex = createIndex();
+    searchIndex.search('wik');
+
+    searchIndex.replaceLink(undefined, buildLink({ keyword: 'wiki2' }));
+
+    expect(listKeywords(searchIndex.search('wik').links)).toEqual(['wiki', 'wiki2']);
   });
 });
 
-describe('getMatchContext', () => {
-  const link = buildLink({
-    keyword: 'wiki',
-    description: 'All of our runbooks and plans',
-    tagIds: ['mobile'],
-  });
-
+describe('getResultGoPath', () => {
   it.each([
-    [['wik'], null],
-    [['wik', 'app'], 'Tagged Mobile app'],
-    [['book'], '…of our runbooks and plans'],
-    [['wkii'], null],
-  ])('explains the terms %j with %j', (terms, expectedText) => {
-    expect(getMatchContext({ link, tags: TAGS, terms })).toBe(expectedText);
+    ['go/jira/OPS-12', 'jira/OPS-12'],
+    ['jir', 'jira'],
+  ])('opens the first result of %s as %s', (query, expectedGoPath) => {
+    const { links, resolution } = runSearch(query);
+
+    expect(getResultGoPath({ query, resolution, link: links[0] })).toBe(expectedGoPath);
   });
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { countLinksByTag, groupTags } from '../index.js';
+import { compareNames, countLinksByTag, findByName, groupTags, tagNameField } from '../index.js';
 
 const classifications = [
   { id: 'department', name: 'Department' },
@@ -31,4 +31,26 @@ it('counts the links of each tag', () => {
   const linkCounts = countLinksByTag([{ tagIds: ['design', 'cafe'] }, { tagIds: ['design'] }]);
 
   expect(Object.fromEntries(linkCounts)).toEqual({ design: 2, cafe: 1 });
+});
+
+it('finds a name in another letter case', () => {
+  expect(findByName(tags, ' DESIGN ')).toBe(tags[0]);
+});
+
+it('sorts names without regard to letter case and diacritics', () => {
+  const items = ['Zoo', 'Édition', 'api', 'Finance'].map((name) => ({ name }));
+
+  expect(items.sort(compareNames).map(({ name }) => name)).toEqual([
+    'api',
+    'Édition',
+    'Finance',
+    'Zoo',
+  ]);
+});
+
+it.each([
+  [40, true],
+  [41, false],
+])('treats a tag name of %i characters as valid: %s', (length, isValid) => {
+  expect(tagNameField.safeParse('t'.repeat(length)).success).toBe(isValid);
 });

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { findLinksByUrl, getFaviconUrl, getUrlTemplateExample } from '../index.js';
+import {
+  findLinksByUrl,
+  getFaviconUrl,
+  getGoPath,
+  getShareUrl,
+  getUrlTemplateExample,
+} from '../index.js';
 
 it.each([
   ['https://user:secret@Docs.example.test:8443/a?b', 'https://docs.example.test:8443/favicon.ico'],
@@ -25,4 +31,19 @@ it('builds an example with as many segments as the template needs', () => {
     request: 'go/pr/abc/42',
     destination: 'https://git.example.test/abc/pull/42',
   });
+});
+
+it.each([
+  ['http://go/wiki', 'wiki'],
+  ['https://GO', ''],
+  ['https://go.example.test/wiki', null],
+  ['https://golf/wiki', null],
+])('gives %s the go path %j', (url, expectedGoPath) => {
+  expect(getGoPath(url)).toBe(expectedGoPath);
+});
+
+it('includes the workspace in a share URL', () => {
+  const options = { serverUrl: 'https://go.example.test', workspaceSlug: 'ops', goPath: 'wiki' };
+
+  expect(getShareUrl(options)).toBe('https://go.example.test/w/ops/wiki');
 });
