@@ -54,8 +54,16 @@ const querySessionMemberships = prepareQuery('session_memberships', (db) =>
     ),
 );
 
+/** Links share a revision after an import or a creator's rename. A tag's deletion has its own event. */
+function isBulkChange(changedLinks, { tagRevision }) {
+  const revisions = changedLinks
+    .map((link) => link.revision)
+    .filter((revision) => revision !== tagRevision);
+  return changedLinks.length > MAX_LINK_EVENTS || new Set(revisions).size < revisions.length;
+}
+
 function buildEvents({ since, state, changedLinks }) {
-  if (changedLinks.length > MAX_LINK_EVENTS) return [SYNC_REQUIRED];
+  if (isBulkChange(changedLinks, state)) return [SYNC_REQUIRED];
   const events = changedLinks.map((link) => ({
     type: link.deletedAt ? 'link.deleted' : 'link.updated',
     link: redactDeletedLink(link),

@@ -1,15 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { readSnapshot } from '../db/readSnapshot.js';
-import {
-  classifications,
-  links,
-  linkTags,
-  pendingOwners,
-  tags,
-  users,
-} from '../db/schema/index.js';
+import { classifications, links, pendingOwners, tags, users } from '../db/schema/index.js';
 import { requireAdmin } from '../services/access.js';
-import { IS_LIVE_LINK } from '../services/linkQueries.js';
+import { IS_LIVE_LINK, LINK_TAG_IDS } from '../services/linkQueries.js';
 import { EXPORT_FORMATS } from './formats.js';
 
 // Other requests run between pages.
@@ -21,10 +14,7 @@ const EXPORTED_COLUMNS = {
   urlTemplate: links.urlTemplate,
   title: links.title,
   description: links.description,
-  tags: sql`to_json(array(
-    select ${linkTags.tagId} from ${linkTags}
-    where ${linkTags.linkId} = ${links.id} order by ${linkTags.position}
-  ))`,
+  tags: LINK_TAG_IDS,
   owner: sql`coalesce(
     (select ${pendingOwners.email} from ${pendingOwners} where ${pendingOwners.linkId} = ${links.id}),
     ${users.email}

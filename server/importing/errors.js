@@ -1,4 +1,4 @@
-import { AppError, MAX_LINKS_PER_WORKSPACE, truncateText } from '@hopword/core';
+import { AppError, truncateText } from '@hopword/core';
 
 const MAX_QUOTED_LENGTH = 80;
 const MAX_LISTED_COUNT = 12;
@@ -15,15 +15,6 @@ export class RowError extends Error {
 /** Rejects the whole file. Users see `message`. */
 export function createParseError(message) {
   return new AppError('import_parse_failed', message);
-}
-
-export function assertWithinLinkLimit(linkCount) {
-  if (linkCount <= MAX_LINKS_PER_WORKSPACE) return;
-  throw new AppError(
-    'payload_too_large',
-    `A file and a workspace each hold at most ${MAX_LINKS_PER_WORKSPACE} links`,
-    { maxLinks: MAX_LINKS_PER_WORKSPACE },
-  );
 }
 
 /** `truncateText` for a value of unbounded length. A code point has at most two code units. */

@@ -1,5 +1,5 @@
 import { AppError, idField, isAdmin } from '@hopword/core';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { prepareQuery } from '../db/prepareQuery.js';
 import { memberships, sessions, workspaces } from '../db/schema/index.js';
 
@@ -35,6 +35,20 @@ export async function lockWorkspace(tx, workspaceId) {
     .select({ id: workspaces.id })
     .from(workspaces)
     .where(eq(workspaces.id, parseId(workspaceId)))
+    .for('no key update');
+}
+
+/** Locks and returns the user's workspaces, including those they have left, which may hold their links. */
+export function lockUserWorkspaces(tx, userId) {
+  const workspaceIds = tx
+    .select({ id: memberships.workspaceId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return tx
+    .select()
+    .from(workspaces)
+    .where(inArray(workspaces.id, workspaceIds))
+    .orderBy(workspaces.id)
     .for('no key update');
 }
 

@@ -1,25 +1,11 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { emailCodes, memberships, sessions, users, workspaces } from '../db/schema/index.js';
-import { IS_ACTIVE_MEMBERSHIP } from './access.js';
+import { IS_ACTIVE_MEMBERSHIP, lockUserWorkspaces } from './access.js';
 import { createLastAdminError, findOtherAdmin } from './memberships.js';
 import { restampCreatorLinks } from './revisions.js';
 import { endSessions } from './sessions.js';
 import { lockUser } from './users.js';
 import { saveWorkspaceSettings } from './workspaces.js';
-
-/** Includes the workspaces that the user has left, which may hold their links. */
-function lockUserWorkspaces(tx, userId) {
-  const workspaceIds = tx
-    .select({ id: memberships.workspaceId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  return tx
-    .select()
-    .from(workspaces)
-    .where(inArray(workspaces.id, workspaceIds))
-    .orderBy(workspaces.id)
-    .for('no key update');
-}
 
 async function getRemainingTeam(tx, workspace, userId) {
   const memberCount = await tx.$count(

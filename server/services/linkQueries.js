@@ -5,6 +5,11 @@ import { createNotFoundError, lockWorkspaceAsMember, parseId } from './access.js
 
 export const IS_LIVE_LINK = isNull(links.deletedAt);
 
+export const LINK_TAG_IDS = sql`to_json(array(
+  select ${linkTags.tagId} from ${linkTags}
+  where ${linkTags.linkId} = ${links.id} order by ${linkTags.position}
+))`;
+
 // Parsing Dates only to serialize them again is the largest cost of a full page of links.
 function formatIsoTime(column) {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -18,10 +23,7 @@ const GO_LINK_COLUMNS = {
   urlTemplate: links.urlTemplate,
   title: links.title,
   description: links.description,
-  tagIds: sql`to_json(array(
-    select ${linkTags.tagId} from ${linkTags}
-    where ${linkTags.linkId} = ${links.id} order by ${linkTags.position}
-  ))`,
+  tagIds: LINK_TAG_IDS,
   creatorId: links.creatorId,
   creatorName: users.displayName,
   pinned: links.pinned,

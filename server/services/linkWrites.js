@@ -1,7 +1,8 @@
 // These functions check no permission and no keyword. The caller holds the workspace's lock.
-import { AppError, getLookupKey, MAX_LINKS_PER_WORKSPACE } from '@hopword/core';
+import { getLookupKey } from '@hopword/core';
 import { eq, sql } from 'drizzle-orm';
 import { linkCounts, links, linkTags } from '../db/schema/index.js';
+import { assertWithinLinkLimit } from './linkLimit.js';
 import { advanceRevision } from './revisions.js';
 
 // Keeps each statement of a large import far below the query timeout.
@@ -14,12 +15,6 @@ export async function getLinkCount(db, workspaceId) {
   return row?.linkCount ?? 0;
 }
 
-export function assertLinkCountAllowed(linkCount) {
-  if (linkCount <= MAX_LINKS_PER_WORKSPACE) return;
-  const message = `A workspace holds at most ${MAX_LINKS_PER_WORKSPACE} links`;
-  throw new AppError('payload_too_large', message, { maxLinks: MAX_LINKS_PER_WORKSPACE });
-}
-
 /** Throws `payload_too_large` when adding `delta` exceeds the workspace's limit. */
 export async function adjustLinkCount(tx, workspaceId, delta) {
   const [{ linkCount }] = await tx
@@ -30,7 +25,7 @@ export async function adjustLinkCount(tx, workspaceId, delta) {
       set: { linkCount: sql`${linkCounts.linkCount} + ${delta}` },
     })
     .returning();
-  assertLinkCountAllowed(linkCount);
+  assertWithinLinkLimit(linkCount);
 }
 
 // Rows travel as one JSON parameter, since Drizzle is slow to build thousands of parameters.

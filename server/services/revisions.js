@@ -1,8 +1,9 @@
 // Lock order for every write: workspace rows first, then links, each in id order.
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { prepareQuery } from '../db/prepareQuery.js';
-import { links, memberships, revisionTokens, workspaces } from '../db/schema/index.js';
+import { links, revisionTokens, workspaces } from '../db/schema/index.js';
+import { lockUserWorkspaces } from './access.js';
 
 /** The NOTIFY channel whose payload is `<workspaceId>:<revision>`. */
 export const REVISION_CHANNEL = 'revision_advanced';
@@ -87,16 +88,7 @@ export async function restampLinks(tx, condition) {
  */
 export async function restampCreatorLinks(tx, userId) {
   // Locking every workspace of the user also covers a first link that is being created in one.
-  const workspaceIds = tx
-    .select({ id: memberships.workspaceId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  await tx
-    .select({ id: workspaces.id })
-    .from(workspaces)
-    .where(inArray(workspaces.id, workspaceIds))
-    .orderBy(workspaces.id)
-    .for('no key update');
+  await lockUserWorkspaces(tx, userId);
 
   const isCreator = eq(links.creatorId, userId);
   const rows = await tx

@@ -30,27 +30,23 @@ function insertWorkspace(columns) {
 }
 
 function insertMembership(columns) {
-  return database.db
-    .insert(memberships)
-    .values({
-      workspaceId: workspace.id,
-      email: generateEmail(),
-      role: 'member',
-      status: 'pending',
-      ...columns,
-    });
+  return database.db.insert(memberships).values({
+    workspaceId: workspace.id,
+    email: generateEmail(),
+    role: 'member',
+    status: 'pending',
+    ...columns,
+  });
 }
 
 function insertSession(columns) {
-  return database.db
-    .insert(sessions)
-    .values({
-      userId: owner.id,
-      deviceName: 'Safari',
-      tokenHash: 'hash',
-      expiresAt: new Date(),
-      ...columns,
-    });
+  return database.db.insert(sessions).values({
+    userId: owner.id,
+    deviceName: 'Safari',
+    tokenHash: 'hash',
+    expiresAt: new Date(),
+    ...columns,
+  });
 }
 
 it.each([

@@ -96,8 +96,9 @@ describe('a socket', () => {
     connection.cork();
 
     const url = 'https://docs.example.test/'.padEnd(2048, '日');
-    for (const eventCount of [50, 100, 150, 200]) {
-      await insertTestLinks(server, workspace, { linkCount: 50, url });
+    const urlTemplate = `${url.slice(0, -3)}{*}`;
+    for (let eventCount = 1; eventCount <= 100; eventCount += 1) {
+      await insertTestLinks(server, workspace, { linkCount: 1, url, urlTemplate });
       await waitUntil(() => otherClient.events.length === eventCount);
     }
 

@@ -95,11 +95,11 @@ describe('POST /workspaces/:id/import', () => {
     expect(body.createdCount).toBe(1);
   });
 
-  it('sends other devices one sync.required', async () => {
+  it.each([2, 4500])('sends other devices one sync.required for %i links', async (linkCount) => {
     const team = await createTestTeam(server);
     const client = await subscribeToEvents(server, team.member, team.workspace);
 
-    await sendImport(server, team, buildLinksCsv(4500));
+    await sendImport(server, team, buildLinksCsv(linkCount));
     await client.waitForEvent('sync.required');
     await createTestLink(server, team.admin, team.workspace);
     await client.waitForEvent('link.updated');

@@ -1,6 +1,7 @@
 import { suggestKeyword } from '@hopword/core';
 import { Parser } from 'htmlparser2';
-import { assertWithinLinkLimit, createParseError } from '../errors.js';
+import { assertWithinLinkLimit } from '../../services/linkLimit.js';
+import { createParseError } from '../errors.js';
 import { convertUnixTime } from '../fields/dates.js';
 import { escapeKeyword } from '../fields/keyword.js';
 import { splitTagList } from '../fields/tagList.js';

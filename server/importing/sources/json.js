@@ -1,6 +1,7 @@
 import { MAX_LINKS_PER_WORKSPACE } from '@hopword/core';
 import { parseJson } from '../../parseJson.js';
-import { assertWithinLinkLimit, createParseError, quoteValues } from '../errors.js';
+import { assertWithinLinkLimit } from '../../services/linkLimit.js';
+import { createParseError, quoteValues } from '../errors.js';
 import { JSON_MAPPINGS } from './jsonMappings.js';
 import { createMalformedRow, createSourceRow } from './sourceRow.js';
 
