@@ -14,7 +14,7 @@ function rewriteSsoReturn(proxyResponse, request) {
   const previewPort = /previewPort=(\d+)/.exec(request.headers.cookie)?.[1];
   const { location } = proxyResponse.headers;
   if (!previewPort || !location) return;
-  const returnUrl = `http://127.0.0.1:${previewPort}/sso-return`;
+  const returnUrl = `http://${request.hostname}:${previewPort}/sso-return`;
   proxyResponse.headers.location = location.replace(APP_SSO_ADDRESS, returnUrl);
 }
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { v4 as createUuid } from 'uuid';
 import { createPreviewPlatformServices } from './previewPlatformServices';
 import { singleSignOn } from './previewSingleSignOn';
 
@@ -22,7 +23,7 @@ export function createPreviewServices() {
     deviceName: 'Phone preview',
     httpAdapter: 'xhr',
     createSocket: (url) => new WebSocket(url),
-    createId: () => crypto.randomUUID(),
+    createId: () => createUuid(),
     storage: AsyncStorage,
     tokenStorage: {
       loadTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY)),
