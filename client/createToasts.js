@@ -9,6 +9,7 @@ export function createToasts() {
   const store = createStore(() => ({ toasts: [] }));
   const timers = new Map();
   let lastId = 0;
+  let clearCount = 0;
 
   function dismissToast(id) {
     clearTimeout(timers.get(id));
@@ -35,11 +36,14 @@ export function createToasts() {
 
   /** Runs `action` and resolves to whether it succeeded. A failure is shown, with Retry if that may help. */
   async function runAction(action) {
+    const initialClearCount = clearCount;
     try {
       await action();
       return true;
     } catch (error) {
       rethrowUnexpectedError(error);
+      // After a sign-out, Retry would run the action as the next user.
+      if (clearCount !== initialClearCount) return false;
       const retry = { label: 'Retry', onPress: () => runAction(action) };
       showToast({
         message: getErrorMessage(error),
@@ -50,7 +54,9 @@ export function createToasts() {
     }
   }
 
+  /** Also suppresses the failure toast of each action that is still pending. */
   function clearToasts() {
+    clearCount += 1;
     [...timers.keys()].forEach(dismissToast);
   }
 

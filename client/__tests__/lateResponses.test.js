@@ -86,3 +86,15 @@ it("does not expire a new cookie session on the previous session's 401", async (
 
   expect(onSessionExpired).not.toHaveBeenCalled();
 });
+
+it("does not offer the next user a Retry of the previous user's action", async () => {
+  const { server, admin, device } = await startTestClient({ signedInAs: 'member' });
+  server.holdNextResponse('DELETE /me');
+  device.client.toasts.runAction(device.client.auth.deleteAccount);
+  await advanceTime();
+  await device.signIn(admin);
+
+  await advanceTime(10_000);
+
+  expect(device.listToasts()).toEqual([]);
+});

@@ -69,18 +69,16 @@ function CloseTabStep() {
   );
 }
 
-async function redeemCode(client, attempt) {
+async function redeemCode(auth, attempt) {
   if (!attempt) throw new AppError('sso_failed', 'This tab has no single sign-on attempt');
-  // A cached session's requests must settle first, or a late 401 would expire the new session.
-  await client.resumeSync();
-  return client.auth.completeSso({
+  return auth.completeSso({
     callbackUrl: window.location.href,
     codeVerifier: attempt.codeVerifier,
   });
 }
 
 export function SsoCallbackPage() {
-  const client = useClient();
+  const { auth } = useClient();
   const isSignedIn = useSessionState((state) => state.status === 'signedIn');
   const [attempt] = useState(loadSsoAttempt);
   const returnPath = attempt?.returnPath ?? '/sign-in';
@@ -90,7 +88,7 @@ export function SsoCallbackPage() {
     isPending,
   } = useQuery({
     queryKey: ['ssoCallback'],
-    queryFn: () => redeemCode(client, attempt),
+    queryFn: () => redeemCode(auth, attempt),
     // The code can be redeemed only once.
     staleTime: 'static',
   });
