@@ -1,11 +1,9 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { createApp } from './createApp.js';
+import { createHttpServer } from './createHttpServer.js';
 import { createEventHub } from './events/createEventHub.js';
 import { createCleanupJob } from './services/cleanup.js';
 
-// Longer than the idle timeout of common reverse proxies, so that the proxy closes first.
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
 
@@ -23,7 +21,7 @@ async function drainConnections(httpServer) {
 /** `oidcClient` is null without single sign-on. The caller closes `db` and `mailer` afterwards. */
 export function createServer({ db, mailer, oidcClient = null, settings, logger }) {
   const app = createApp({ db, mailer, oidcClient, settings, logger });
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(app);
   const eventHub = createEventHub({ db, settings, logger });
   const cleanupJob = createCleanupJob({ db, logger });
 
