@@ -118,3 +118,11 @@ it('stores the later of two workspace changes when the first request is slow', a
 
   expect(server.tables.workspaces).toMatchObject([{ membersCanEdit: true }]);
 });
+
+it('accepts the repeated deletion of a tag', async () => {
+  const { device } = await startTestClient({ links: [{ keyword: 'wiki', newTagNames: ['Docs'] }] });
+  const [{ id }] = device.state.tags;
+  await device.library.deleteTag(id);
+
+  await expect(device.library.deleteTag(id)).resolves.toBeUndefined();
+});

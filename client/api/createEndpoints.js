@@ -1,10 +1,16 @@
 const IMPORT_TIMEOUT_MS = 300_000;
 const MAIL_TIMEOUT_MS = 60_000;
 
+// The retry of a deletion that timed out finds nothing left to delete.
+function ignoreNotFound(error) {
+  if (error.code !== 'not_found') throw error;
+}
+
 /** One function for each route in docs/api.md that a front end calls. */
 export function createEndpoints(serverUrl, sendRequest) {
   const get = (url, params) => sendRequest({ method: 'GET', url, params });
   const send = (method, url, data, options) => sendRequest({ method, url, data, ...options });
+  const sendDeletion = (url) => send('DELETE', url).catch(ignoreNotFound);
   const sendMail = (url, data) => send('POST', url, data, { timeoutMs: MAIL_TIMEOUT_MS });
 
   return {
@@ -24,7 +30,7 @@ export function createEndpoints(serverUrl, sendRequest) {
     changePassword: (body) => send('POST', '/me/password', body),
     deleteAccount: () => send('DELETE', '/me'),
     listSessions: () => get('/me/sessions'),
-    revokeSession: (id) => send('DELETE', `/me/sessions/${id}`),
+    revokeSession: (id) => sendDeletion(`/me/sessions/${id}`),
     selectRedirectWorkspace: (workspaceId) => send('PUT', '/me/workspace', { workspaceId }),
     createExtensionToken: (id, body) => send('POST', `/workspaces/${id}/extension-tokens`, body),
 
@@ -36,7 +42,7 @@ export function createEndpoints(serverUrl, sendRequest) {
     resendInvitation: (id) => sendMail(`/memberships/${id}/resend`),
     acceptInvitation: (id) => send('POST', `/memberships/${id}/accept`),
     updateMembership: (id, body) => send('PATCH', `/memberships/${id}`, body),
-    deleteMembership: (id) => send('DELETE', `/memberships/${id}`),
+    deleteMembership: (id) => sendDeletion(`/memberships/${id}`),
 
     pullChanges: (id, since) => get(`/workspaces/${id}/links`, { since }),
     getEventsUrl: (id) => `${serverUrl.replace(/^http/, 'ws')}/workspaces/${id}/events`,
@@ -53,10 +59,10 @@ export function createEndpoints(serverUrl, sendRequest) {
 
     createTag: (body) => send('POST', '/tags', body),
     updateTag: (id, body) => send('PATCH', `/tags/${id}`, body),
-    deleteTag: (id) => send('DELETE', `/tags/${id}`),
+    deleteTag: (id) => sendDeletion(`/tags/${id}`),
     createClassification: (body) => send('POST', '/classifications', body),
     updateClassification: (id, body) => send('PATCH', `/classifications/${id}`, body),
-    deleteClassification: (id) => send('DELETE', `/classifications/${id}`),
+    deleteClassification: (id) => sendDeletion(`/classifications/${id}`),
 
     importLinks: (id, file, { onUploadProgress, ...params }) =>
       send('POST', `/workspaces/${id}/import`, file, {

@@ -14,8 +14,9 @@ function convertHttpError(error, requestLine) {
   if (!error.response) return new AppError('network_error', `${requestLine}: ${error.message}`);
 
   const { status, data } = error.response;
-  if (data?.error?.code)
+  if (data?.error?.code) {
     return new AppError(data.error.code, data.error.message, data.error.details);
+  }
 
   // Without our error body, the response came from a proxy or from some other server.
   const message = `${requestLine} returned status ${status} without an error body`;
