@@ -55,6 +55,7 @@ export default [
       'import-x/resolver-next': [importX.createNodeResolver({ extensions: ['.js', '.jsx'] })],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-shadow': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

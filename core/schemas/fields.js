@@ -29,8 +29,9 @@ export function createTextField({ requiredMessage, minLength = 1, maxLength, isM
     normalize: (text) => text.trim(),
     getError(text) {
       const length = countCharacters(text);
-      if (length < minLength)
+      if (length < minLength) {
         return text ? `Use at least ${minLength} characters` : requiredMessage;
+      }
       if (length > maxLength) return `Use at most ${maxLength} characters`;
       return forbiddenCharacter.test(text) ? 'Remove the line break or hidden character' : null;
     },

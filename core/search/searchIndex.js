@@ -15,9 +15,9 @@ function rankEntries(entries, keyword) {
   const initial = keyword[0];
   entries.forEach((entry) => {
     // Comparing initials first avoids reading most of the links.
-    if (entry.initial !== initial || !entry.link.keyword.startsWith(keyword))
+    if (entry.initial !== initial || !entry.link.keyword.startsWith(keyword)) {
       otherMatches.push(entry.link);
-    else if (entry.link.keyword === keyword) exactMatches.push(entry.link);
+    } else if (entry.link.keyword === keyword) exactMatches.push(entry.link);
     else prefixMatches.push(entry.link);
   });
   return exactMatches.concat(prefixMatches, otherMatches);
@@ -78,11 +78,12 @@ export function createSearchIndex({ links, tags }) {
 
   /** Either link may be undefined, to only add or only remove. */
   function replaceLink(oldLink, newLink) {
-    if (oldLink)
+    if (oldLink) {
       allEntries.splice(
         allEntries.findIndex((entry) => entry.link === oldLink),
         1,
       );
+    }
     if (newLink) insertSorted(allEntries, createEntry(newLink), compareEntries);
     previous = emptySearch;
   }

@@ -28,8 +28,9 @@ function moveToFront(links, firstLink) {
 export function searchLibrary({ searchIndex, keywordIndex, links: allLinks }, query) {
   const goPath = stripGoPrefix(query);
   if (goPath === '') return EMPTY_SEARCH_RESULT;
-  if (getUrlOrigin(goPath))
+  if (getUrlOrigin(goPath)) {
     return { ...EMPTY_SEARCH_RESULT, links: findLinksByUrl(allLinks, goPath) };
+  }
 
   const { links, tags, terms, tagTerms, keyword } = searchIndex.search(query);
   const result = { ...EMPTY_SEARCH_RESULT, links, tags, terms };

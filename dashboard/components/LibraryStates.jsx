@@ -8,8 +8,9 @@ export function RequireLibrary({ children }) {
   const account = useAccount();
   const status = useLibraryState((state) => state.status);
   if (status === 'loading') return <LoadingState label="Loading the library" />;
-  if (status === 'failed')
+  if (status === 'failed') {
     return <ErrorState title="Couldn't load the library" onRetry={account.refreshLibrary} />;
+  }
   return children;
 }
 

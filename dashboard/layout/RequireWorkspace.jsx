@@ -10,8 +10,9 @@ function useRedirectWorkspace(workspaceId) {
   const { api } = useAccount();
   const isOffline = useIsOffline();
   useEffect(() => {
-    if (workspaceId && !isOffline)
+    if (workspaceId && !isOffline) {
       api.selectRedirectWorkspace(workspaceId).catch(rethrowUnexpectedError);
+    }
   }, [api, workspaceId, isOffline]);
 }
 

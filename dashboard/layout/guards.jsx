@@ -17,8 +17,9 @@ export function RequireSession() {
   const location = useLocation();
   const status = useSessionState((state) => state.status);
   const user = useAccountState((state) => state.user);
-  if (status === 'signedOut')
+  if (status === 'signedOut') {
     return <Navigate to={addNextParameter('/sign-in', location)} replace />;
+  }
 
   const isExpired = status === 'expired';
   return (

@@ -72,8 +72,9 @@ export async function inviteMembers(context, caller, workspaceId, { emails, role
 export async function inviteMember(context, caller, workspaceId, { email, role }) {
   const result = await inviteMembers(context, caller, workspaceId, { emails: [email], role });
   const [invitation] = result.memberships;
-  if (!invitation)
+  if (!invitation) {
     throw createValidationError({ email: 'This person is already a member or invited' });
+  }
   return invitation;
 }
 

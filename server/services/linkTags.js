@@ -52,7 +52,8 @@ export async function resolveTagIds(tx, workspaceId, { tagIds = [], newTagNames 
   await assertTagsExist(tx, workspaceId, tagIds);
   const namedTagIds = await findOrCreateByNames(tx, tags, workspaceId, newTagNames);
   const allTagIds = [...new Set([...tagIds, ...namedTagIds])];
-  if (allTagIds.length > MAX_TAGS_PER_LINK)
+  if (allTagIds.length > MAX_TAGS_PER_LINK) {
     throw createValidationError({ tagIds: TAG_LIMIT_MESSAGE });
+  }
   return allTagIds;
 }

@@ -81,8 +81,9 @@ export async function findOtherAdmin(db, { workspaceId, userId }) {
 
 async function assertNotLastAdmin(tx, membership) {
   if (membership.status !== 'active' || !isAdmin({ membership })) return;
-  if (!(await findOtherAdmin(tx, membership)))
+  if (!(await findOtherAdmin(tx, membership))) {
     throw createLastAdminError([membership.workspaceName]);
+  }
 }
 
 export async function listMemberships(db, caller, workspaceId) {

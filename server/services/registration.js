@@ -19,8 +19,9 @@ export async function isSignupAllowed({ db, settings }, email) {
 
 async function renderRegistrationReply({ db, settings }, { email, code }) {
   if (await findUserByEmail(db, email)) return renderExistingAccountEmail(settings);
-  if (await isSignupAllowed({ db, settings }, email))
+  if (await isSignupAllowed({ db, settings }, email)) {
     return renderRegistrationEmail(settings, code);
+  }
   return renderInvitationRequiredEmail(settings);
 }
 

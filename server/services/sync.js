@@ -50,8 +50,9 @@ async function readPage(tx, { workspace, membership }, since) {
     links: rows.slice(0, PAGE_SIZE).map(redactDeletedLink),
     hasMore: rows.length > PAGE_SIZE,
   };
-  if (workspace.tagRevision > sinceRevision)
+  if (workspace.tagRevision > sinceRevision) {
     Object.assign(page, await readTagLists(tx, workspace.id));
+  }
   if (membership.favoriteRevision > sinceRevision) {
     page.favoriteLinkIds = await readFavoriteLinkIds(tx, membership);
   }

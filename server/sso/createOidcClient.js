@@ -41,8 +41,9 @@ export function createOidcClient({ issuer, clientId, clientSecret }, discoveryOp
       });
       const idTokenClaims = tokens.claims();
       const isComplete = hasVerifiedEmail(idTokenClaims) && idTokenClaims.name;
-      if (isComplete || !config.serverMetadata().userinfo_endpoint)
+      if (isComplete || !config.serverMetadata().userinfo_endpoint) {
         return readIdentity(idTokenClaims);
+      }
       const userInfo = await openid.fetchUserInfo(config, tokens.access_token, idTokenClaims.sub);
       return readIdentity(idTokenClaims, userInfo);
     },

@@ -21,8 +21,9 @@ export function createAccountRoutes({ database }) {
 
     'POST /me/password': ({ user, session, body }) => {
       const { currentPassword, newPassword } = parseInput(passwordChangeSchema, body);
-      if (currentPassword !== user.password)
+      if (currentPassword !== user.password) {
         throw createValidationError({ currentPassword: 'Wrong password' });
+      }
       user.password = newPassword;
       deleteRows(
         'sessions',

@@ -46,8 +46,9 @@ export function createAuthRoutes({ database, settings, emailedCodes }) {
   }
 
   function consumeCode({ email, code }) {
-    if (emailedCodes.get(email) !== code)
+    if (emailedCodes.get(email) !== code) {
       throw createValidationError({ code: 'This code is wrong or has expired' });
+    }
     emailedCodes.delete(email);
   }
 
@@ -72,8 +73,9 @@ export function createAuthRoutes({ database, settings, emailedCodes }) {
 
     'POST /auth/login': ({ body }) => {
       const { email, password } = parseInput(loginSchema, body);
-      if (findUser(email)?.password !== password)
+      if (findUser(email)?.password !== password) {
         throw new AppError('invalid_credentials', 'The email or password is wrong');
+      }
       return startSession(findUser(email), body);
     },
 

@@ -60,8 +60,9 @@ export function createFakeApi() {
 
   async function runRoute({ method, url, body, query = {}, session, userId = session?.userId }) {
     const routeName = getRouteName(method, url);
-    if (!userId && !authRoutes[routeName])
+    if (!userId && !authRoutes[routeName]) {
       throw new AppError('invalid_token', 'The access token is invalid');
+    }
     const user = userId && findById(database.tables.users, userId);
     const result = await routes[routeName]({
       user,

@@ -31,8 +31,9 @@ function createNamedRowRoutes(
     const otherRows = listWorkspaceRows(database, tableName, workspaceId).filter(
       (row) => row.id !== id,
     );
-    if (findByName(otherRows, name))
+    if (findByName(otherRows, name)) {
       throw createValidationError({ name: 'This name is already in use' });
+    }
   }
 
   function getManagedRow({ user, id }) {

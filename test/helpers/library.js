@@ -7,8 +7,9 @@ import { addTestMember, createTestUser, createTestWorkspace } from './fixtures.j
 /** Returns the response's body, and throws unless its status is 2xx. */
 export async function requestSuccessfully(server, method, path, options) {
   const { status, body } = await server.request(method, path, options);
-  if (status >= 300)
+  if (status >= 300) {
     throw new Error(`${method} ${path} answered ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

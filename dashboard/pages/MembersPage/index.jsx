@@ -22,8 +22,9 @@ function MembersCard() {
   const { memberships, error, isPending, refetch, ...actions } = useMemberships(query);
 
   function renderEmptyList() {
-    if (error)
+    if (error) {
       return <ErrorState title="Couldn't load the members" error={error} onRetry={refetch} />;
+    }
     if (isPending) return <LoadingState label="Loading members" />;
     return (
       <EmptyState

@@ -94,9 +94,11 @@ export function SsoCallbackPage() {
   });
 
   if (isPending) return <ProgressStep />;
-  if (error)
+  if (error) {
     return <Navigate to={returnPath} state={{ ssoErrorMessage: getErrorMessage(error) }} replace />;
-  if (verification && !isSignedIn)
+  }
+  if (verification && !isSignedIn) {
     return <EmailConfirmationStep verification={verification} returnPath={returnPath} />;
+  }
   return attempt.returnPath ? <Navigate to={returnPath} replace /> : <CloseTabStep />;
 }

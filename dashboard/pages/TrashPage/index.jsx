@@ -19,8 +19,9 @@ function TrashRow({ link }) {
   const actions = useLinkActions();
 
   async function restoreLink() {
-    if (await actions.restoreLink(link))
+    if (await actions.restoreLink(link)) {
       toasts.showToast({ message: `Restored go/${link.keyword}` });
+    }
   }
 
   return (
@@ -44,8 +45,9 @@ function TrashRow({ link }) {
 
 function TrashList() {
   const trash = useTrash();
-  if (trash.error)
+  if (trash.error) {
     return <ErrorState title="Couldn't load Trash" error={trash.error} onRetry={trash.refetch} />;
+  }
   if (trash.isPending) return <LoadingState label="Loading Trash" />;
   if (trash.links.length === 0 && !trash.hasNextPage) {
     return (

@@ -44,8 +44,9 @@ function createFakePhone({ serverUrl, admin, workspace, token, callApi }) {
 
   async function handleMessage(message) {
     // The Swift handler casts the message to [String: String].
-    if (Object.values(message).some((value) => typeof value !== 'string'))
+    if (Object.values(message).some((value) => typeof value !== 'string')) {
       return { error: 'A value is not a string' };
+    }
     if (!phone.scope) return { error: 'The keychain has no scoped token' };
     if (message.type === 'readLinks') return readLinks(message);
     return phone.isOnline ? sendRequest(message) : { error: 'The network is unavailable' };

@@ -27,8 +27,9 @@ export function createResolver({ keywordCache, cacheSync }) {
 
   async function resolveWithChanges(goPath, { hasChanges, records }) {
     if (!records) return (await pullLibrary()).resolveKeyword(goPath);
-    if (hasChanges)
+    if (hasChanges) {
       setTimeout(() => pullLibrary().catch(rethrowUnexpectedError), DEFERRED_PULL_DELAY_MS);
+    }
     return keywordCache.resolveKeyword(goPath, records);
   }
 

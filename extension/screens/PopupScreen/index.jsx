@@ -27,12 +27,13 @@ function PopupContent() {
       </Page>
     );
   }
-  if (!overview)
+  if (!overview) {
     return (
       <p role="status" className={styles.loading}>
         Loading go links…
       </p>
     );
+  }
   if (!overview.isSignedIn) {
     return <SignedOutPage signInMethod={overview.signInMethod} onLeave={() => window.close()} />;
   }

@@ -54,8 +54,9 @@ it('admits the expected callers to the socket', async () => {
   const { callers, workspaceId } = await createScenario(server);
 
   const outcomes = {};
-  for (const name of CALLER_NAMES)
+  for (const name of CALLER_NAMES) {
     outcomes[name] = await getSocketOutcome(callers[name], workspaceId);
+  }
 
   expect(outcomes).toEqual({
     anonymous: 4401,

@@ -77,11 +77,12 @@ describe('a pull during writes', () => {
           newTagNames: [`Tag ${index}`],
         });
         if (index % 3 === 0) await deleteTestLink(server, admin, link);
-        if (index % 3 === 1)
+        if (index % 3 === 1) {
           await requestSuccessfully(server, 'PATCH', `/links/${link.id}`, {
             as: admin,
             body: { pinned: true },
           });
+        }
       }
     }
 

@@ -20,8 +20,9 @@ export function expectRows(page, keywords) {
 
 /** Fills each field by its label, then presses the button `buttonName`. */
 export async function submitForm(scope, valuesByLabel, buttonName) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(scope, label).fill(value);
+  }
   await getButton(scope, buttonName).click();
 }
 

@@ -21,8 +21,9 @@ const ABILITIES = [
 ];
 
 function getApprovalErrorMessage(error) {
-  if (error.code === 'extension_missing')
+  if (error.code === 'extension_missing') {
     return 'This request has ended. Start again from the extension.';
+  }
   return getErrorMessage(error);
 }
 

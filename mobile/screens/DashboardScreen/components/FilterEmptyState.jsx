@@ -24,8 +24,9 @@ export function FilterEmptyState({ filter, canCreate, onCreate, onShowAll }) {
       />
     );
   }
-  if (!canCreate)
+  if (!canCreate) {
     return <EmptyState {...content} hint="The links that your admins add appear here." />;
+  }
   return (
     <EmptyState
       {...content}

@@ -27,9 +27,9 @@ export function LinkForm({ link, initialValues }) {
     allowClose();
     if (!navigation.isFocused()) return;
     const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute.name === 'LinkDetails' && previousRoute.params.linkId === id)
+    if (previousRoute.name === 'LinkDetails' && previousRoute.params.linkId === id) {
       navigation.goBack();
-    else navigation.replace('LinkDetails', { linkId: id });
+    } else navigation.replace('LinkDetails', { linkId: id });
   }
 
   return (
