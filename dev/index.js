@@ -89,7 +89,7 @@ console.log(`
 Hopword is running. Press Ctrl-C to stop.
 
   Dashboard      ${publicUrl}/app/
-  Phone preview  http://${host}:${previewPort}
+  Phone preview  http://${host}:${previewPort}/phone
   Mail           http://${host}:${inboxPort}
   Metro          http://${host}:${metroPort} (for a development build)
   Extension      extension/dist/chrome (load it unpacked)

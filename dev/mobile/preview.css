@@ -12,7 +12,8 @@ div:has(+ input[role='switch']) {
   background-color: white !important;
 }
 
-/* As in Yoga, an item may be narrower than its longest word. */
+/* As in Yoga, an item shrinks only when told to, and then below its longest word. */
 * {
+  flex-shrink: 0;
   min-width: 0;
 }

@@ -30,6 +30,9 @@ export function startPreviewServer({ serverUrl, metroUrl, ...address }) {
   app.get(['/app/*path', '/w/*path'], (request, response) =>
     response.redirect(serverUrl + request.originalUrl),
   );
+  app.get('/phone', (_request, response) =>
+    response.sendFile('frame.html', { root: PREVIEW_DIRECTORY }),
+  );
   app.get('/sso-return', (_request, response) => response.send('Signing in…'));
   app.use(apiProxy, metroProxy ?? express.static(`${PREVIEW_DIRECTORY}/dist`));
 
