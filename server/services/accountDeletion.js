@@ -2,7 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { emailCodes, memberships, sessions, users, workspaces } from '../db/schema/index.js';
 import { IS_ACTIVE_MEMBERSHIP, lockUserWorkspaces } from './access.js';
 import { createLastAdminError, findOtherAdmin } from './memberships.js';
-import { restampCreatorLinks } from './revisions.js';
+import { advanceRevision, restampCreatorLinks } from './revisions.js';
 import { endSessions } from './sessions.js';
 import { lockUser } from './users.js';
 import { saveWorkspaceSettings } from './workspaces.js';
@@ -42,6 +42,9 @@ export function deleteAccount(db, caller) {
         await tx.delete(workspaces).where(eq(workspaces.id, workspace.id));
       } else if (workspace.ownerId === user.id) {
         await saveWorkspaceSettings(tx, workspace.id, { ownerId: admin.userId });
+      } else {
+        // Invalidates a concurrent import's plan, which can name this user as a creator.
+        await advanceRevision(tx, workspace.id);
       }
     }
     await restampCreatorLinks(tx, user.id);
