@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const requireFromMobile = createRequire(new URL('../mobile/package.json', import.meta.url));
+const EXPO_CLI = requireFromMobile.resolve('expo/bin/cli');
 
 /**
  * Runs the Expo CLI without network or terminal input. `exited` rejects with its output if it

@@ -7,7 +7,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 export const INSECURE_HOSTNAME = 'lan.hopword.test';
 
 /** Returns `CHROMIUM_PATH`, or the path of the first Chromium on `PATH`. */
-export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
+function findChromium() {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
   if (CHROMIUM_PATH) return CHROMIUM_PATH;
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     PATH.split(path.delimiter).map((directory) => path.join(directory, name)),

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import getPort from 'get-port';
 import { DatabaseSetupError, ensureDatabase, getDatabaseUrl } from './database.js';
+import { exitWithMessage } from './exitWithMessage.js';
 import { startMetro } from './expoCli.js';
 import { startGateway } from './gateway.js';
 import { startMailInbox } from './mailInbox.js';
@@ -16,23 +17,22 @@ const LOOPBACK_HOST = '127.0.0.1';
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../mobile', import.meta.url));
 const EXTENSION_BUILD_SCRIPT = fileURLToPath(new URL('../extension/build.js', import.meta.url));
 
-function exitWithMessage(message) {
-  console.error(message);
-  process.exit(1);
-}
-
 function findLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
   const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
   return (
-    lanAddress?.address ?? exitWithMessage('--lan needs a network: connect to one, or leave it out')
+    lanAddress?.address ??
+    exitWithMessage(
+      '--lan requires a non-loopback IPv4 address: connect to a network, or omit --lan',
+    )
   );
 }
 
 async function prepareDatabase() {
   try {
-    await ensureDatabase(getDatabaseUrl());
-    return getDatabaseUrl();
+    const url = getDatabaseUrl();
+    await ensureDatabase(url);
+    return url;
   } catch (error) {
     if (error instanceof DatabaseSetupError) exitWithMessage(error.message);
     throw error;

@@ -1,16 +1,17 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
+import http from 'node:http';
 import express from 'express';
 import Provider from 'oidc-provider';
 import { allowInsecureRequests } from 'openid-client';
 import { getCallbackUrl } from '../server/sso/authorization.js';
 import { createOidcClient } from '../server/sso/createOidcClient.js';
+import { startListening } from './httpServer.js';
 import { createLoginRouter } from './oidcLogin.js';
 
 const ARTIFACT_LIFETIME_SECONDS = 600;
 
-/** The claims of each test login. The provider does not vouch for the second one's address. */
-export const OIDC_TEST_ACCOUNTS = [
+/** The claims of each test login. The second one's address is unverified. */
+const OIDC_TEST_ACCOUNTS = [
   { sub: 'noor', name: 'Noor Haddad', email: 'noor@example.test', email_verified: true },
   { sub: 'felix', name: 'Felix Brandt', email: 'felix@example.test', email_verified: false },
 ];
@@ -64,17 +65,9 @@ function createProvider({ issuer, clientId, clientSecret, publicUrl, accounts })
  * Starts an OpenID Connect provider for the Hopword server at `publicUrl`. Pass the returned
  * `oidcClient` to `createServer`. Its login page lists `accounts`, and asks for no password.
  */
-export async function startOidcProvider({
-  host = '127.0.0.1',
-  port = 0,
-  publicUrl,
-  accounts = OIDC_TEST_ACCOUNTS,
-}) {
+export async function startOidcProvider({ publicUrl, accounts = OIDC_TEST_ACCOUNTS, ...address }) {
   const app = express();
-  const httpServer = app.listen(port, host);
-  await once(httpServer, 'listening');
-
-  const issuer = `http://${host}:${httpServer.address().port}`;
+  const { url: issuer, close } = await startListening(http.createServer(app), address);
   const clientSettings = { issuer, clientId: 'hopword', clientSecret: randomUUID() };
   const provider = createProvider({ ...clientSettings, publicUrl, accounts });
   app.use(createLoginRouter(provider, accounts));
@@ -84,8 +77,6 @@ export async function startOidcProvider({
     issuer,
     accounts,
     oidcClient: createOidcClient(clientSettings, { execute: [allowInsecureRequests] }),
-    close() {
-      return new Promise((resolve) => httpServer.close(resolve).closeAllConnections());
-    },
+    close,
   };
 }

@@ -27,7 +27,7 @@ const FAVORITE_KEYWORDS = ['roadmap', 'onboarding', 'design', 'lunch', 'atlas'];
 const VISITED_KEYWORDS = ['standup', 'roadmap', 'expenses', 'ci', 'wiki'];
 const HOUR_MS = 3_600_000;
 
-/** Returns the API as `login` sees it. */
+/** Returns an API client that is signed in with `email` and `password`. */
 export async function signInToApi(serverUrl, { email, password }) {
   const api = createApi({ serverUrl, httpAdapter: 'fetch' });
   api.setTokens(await api.signIn({ email, password, deviceName: 'Sample data' }));

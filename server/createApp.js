@@ -9,17 +9,17 @@ import { createAccountRouter } from './routes/account.js';
 import { createDashboardRouter } from './routes/dashboard.js';
 import { createHealthRouter } from './routes/health.js';
 import { createImportExportRouter } from './routes/importExport.js';
+import { createLinksRouter } from './routes/links.js';
 import { createMembershipsRouter } from './routes/memberships.js';
+import { createOpenSearchRouter } from './routes/openSearch.js';
 import { createPasswordsRouter } from './routes/passwords.js';
+import { createRedirectsRouter } from './routes/redirects.js';
 import { createSessionsRouter } from './routes/sessions.js';
 import { createSsoRouter } from './routes/sso.js';
+import { createTagsRouter } from './routes/tags.js';
+import { createUsageRouter } from './routes/usage.js';
 import { createWorkspacesRouter } from './routes/workspaces.js';
 import { createRateLimiter } from './services/rateLimiter.js';
-import { createLinkRouter } from './routes/links.js';
-import { createOpenSearchRouter } from './routes/openSearch.js';
-import { createRedirectRouter } from './routes/redirects.js';
-import { createTagRouter } from './routes/tags.js';
-import { createUsageRouter } from './routes/usage.js';
 import { createKeywordResolver } from './services/redirects.js';
 import { createVisitRecorder } from './services/visits.js';
 
@@ -29,11 +29,10 @@ const EXTENSION_DIRECTORY = fileURLToPath(new URL('../extension/dist', import.me
 
 /** Every router is mounted at the root and declares its full paths. */
 export function createApp(dependencies) {
-  const rateLimiter = createRateLimiter(dependencies.db);
   const context = {
     ...dependencies,
     ...createAuthentication(dependencies),
-    rateLimiter,
+    rateLimiter: createRateLimiter(dependencies.db),
     keywordResolver: createKeywordResolver(dependencies.db),
     recordVisit: createVisitRecorder(dependencies.db),
   };
@@ -44,7 +43,7 @@ export function createApp(dependencies) {
 
   app.use(createRequestLog(context));
   // Redirects are most of the traffic, and need none of the middleware below.
-  app.use(createRedirectRouter(context));
+  app.use(createRedirectsRouter(context));
 
   app.use(createSecurityHeaders(context));
   app.use(compression());
@@ -62,9 +61,9 @@ export function createApp(dependencies) {
   app.use(createAccountRouter(context));
   app.use(createWorkspacesRouter(context));
   app.use(createMembershipsRouter(context));
-  app.use(createLinkRouter(context));
+  app.use(createLinksRouter(context));
   app.use(createUsageRouter(context));
-  app.use(createTagRouter(context));
+  app.use(createTagsRouter(context));
   app.use(createOpenSearchRouter(context));
 
   app.use(rejectUnknownRoute);

@@ -3,7 +3,8 @@ import net from 'node:net';
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestDatabase } from '../../test/helpers/database.js';
-import { findFreePort, LOOPBACK_HOST } from '../../test/helpers/network.js';
+import { LOOPBACK_HOST } from '../../test/helpers/network.js';
+import { findFreePort } from '../../test/helpers/ports.js';
 import { ensureDatabase, getDatabaseUrl } from '../database.js';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -56,7 +57,7 @@ it('leaves an existing database as it is', async () => {
   expect((await db.execute(sql`select id from markers`)).rows).toEqual([{ id: 1 }]);
 });
 
-it('says to start a PostgreSQL that cannot be reached', async () => {
+it('names the fix when PostgreSQL is unreachable', async () => {
   const address = `${LOOPBACK_HOST}:${await findFreePort()}`;
 
   await expect(ensureDatabase(`postgres://bo@${address}/hopword`)).rejects.toThrow(

@@ -42,13 +42,18 @@ describe('headers', () => {
     expect(headers.get('Cache-Control')).toBe('no-store');
   });
 
-  it("allows the dashboard only its own scripts and styles, and any origin's images", async () => {
+  it('allows the dashboard only its own scripts and styles', async () => {
     const { headers } = await server.request('GET', '/app/');
 
     const policy = headers.get('Content-Security-Policy');
     expect(policy).toContain("default-src 'self';");
-    expect(policy).toContain("img-src 'self' data: http: https:;");
     expect(policy).not.toMatch(/unsafe|script-src|style-src/);
+  });
+
+  it('allows the dashboard images from any origin', async () => {
+    const { headers } = await server.request('GET', '/app/');
+
+    expect(headers.get('Content-Security-Policy')).toContain("img-src 'self' data: http: https:;");
   });
 
   it('does not force HTTPS on a plain-http PUBLIC_URL', async () => {

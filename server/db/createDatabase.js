@@ -5,7 +5,7 @@ import { isDatabaseUnavailable } from './errors.js';
 const CONNECTION_TIMEOUT_MS = 5_000;
 // Below the clients' request timeout, so that they receive the 503.
 const QUERY_TIMEOUT_MS = 8_000;
-// PostgreSQL releases the locks of a process that disappeared inside a transaction.
+// PostgreSQL releases the locks of a process that became unreachable inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 // An `error` event without a listener ends the process. The pool discards the failed connection,

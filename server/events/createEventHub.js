@@ -14,7 +14,7 @@ const MAX_MESSAGE_BYTES = 4 * 1024;
 // How long a client has to acknowledge a close before its connection is destroyed.
 const CLOSE_TIMEOUT_MS = 2_000;
 
-/** Serves `/workspaces/:id/events`. Processes hear of each other's writes through PostgreSQL. */
+/** Serves `/workspaces/:id/events`. PostgreSQL's NOTIFY reports every process's writes. */
 export function createEventHub({
   db,
   settings,

@@ -34,7 +34,7 @@ export function createWorkspaceFeed({ db, logger, workspaceId, onEmpty }) {
       const membershipId = membershipIds.get(sessionId);
       if (!membershipIds.has(sessionId)) closeSocket(socket, 'invalid_token');
       else if (!membershipId) closeSocket(socket, 'not_found');
-      else if (!subscriber.membershipId) sendEvent([socket], { type: 'ready' });
+      else if (!isAdmitted(subscriber)) sendEvent([socket], { type: 'ready' });
       subscriber.membershipId = membershipId;
     }
   }

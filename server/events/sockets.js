@@ -1,4 +1,4 @@
-// A client that falls this far behind is dropped. It reconnects and pulls.
+// A socket with more unsent bytes than this is terminated. Its client reconnects and pulls.
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 const CLOSE_CODES = {

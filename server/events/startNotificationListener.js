@@ -4,7 +4,7 @@ const RECONNECT_DELAY_MS = 500;
 
 /**
  * Keeps one connection listening on each channel that `handlers` maps to a function of the payload.
- * Notifications are lost while it is disconnected, so `onConnect` has to catch up.
+ * Notifications are lost while it is disconnected, so `onConnect` must read the missed changes.
  * Returns a function that stops it.
  */
 export function startNotificationListener({ db, logger, handlers, onConnect, probeIntervalMs }) {
@@ -12,14 +12,14 @@ export function startNotificationListener({ db, logger, handlers, onConnect, pro
   let client = null;
   let timer;
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(timer);
-    // Not awaited: a peer that has gone silent never acknowledges it.
+    // Not awaited: an unresponsive peer never acknowledges it.
     client?.end();
     client = null;
   }
 
-  function connect() {
+  function openConnection() {
     const connection = new pg.Client({
       connectionString,
       connectionTimeoutMillis,
@@ -31,8 +31,8 @@ export function startNotificationListener({ db, logger, handlers, onConnect, pro
     function handleFailure(error) {
       if (client !== connection) return;
       logger.warn({ error }, 'The notification listener disconnected');
-      disconnect();
-      timer = setTimeout(connect, RECONNECT_DELAY_MS);
+      closeConnection();
+      timer = setTimeout(openConnection, RECONNECT_DELAY_MS);
     }
 
     // A connection that only listens sends nothing, so it would not notice a dropped network path.
@@ -44,7 +44,7 @@ export function startNotificationListener({ db, logger, handlers, onConnect, pro
       );
     }
 
-    async function subscribe() {
+    async function subscribeToChannels() {
       await connection.connect();
       for (const channel of Object.keys(handlers)) await connection.query(`listen ${channel}`);
       scheduleProbe();
@@ -53,9 +53,9 @@ export function startNotificationListener({ db, logger, handlers, onConnect, pro
 
     connection.on('error', handleFailure);
     connection.on('notification', ({ channel, payload }) => handlers[channel](payload));
-    subscribe().catch(handleFailure);
+    subscribeToChannels().catch(handleFailure);
   }
 
-  connect();
-  return disconnect;
+  openConnection();
+  return closeConnection;
 }

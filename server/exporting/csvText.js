@@ -22,8 +22,8 @@ export const LINK_COLUMNS = {
 };
 
 function formatLines(rows) {
-  const quotes = (cell) => OTHER_DELIMITER.test(cell);
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_START, quotes })}\r\n`;
+  const needsQuotes = (cell) => OTHER_DELIMITER.test(cell);
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_START, quotes: needsQuotes })}\r\n`;
 }
 
 /** Starts with a BOM, without which Excel does not read the file as UTF-8. */

@@ -4,7 +4,7 @@ import { escapeKeyword } from '../importing/fields/keyword.js';
 import { joinTagList } from '../importing/fields/tagList.js';
 import { formatCsvHeader, formatCsvRows, LINK_COLUMNS } from './csvText.js';
 
-/** Spells a link for the formats that other tools also write, so that it imports back unchanged. */
+/** Encodes a link for the formats shared with other tools, so that it imports back unchanged. */
 function flattenLink(link) {
   return {
     ...link,

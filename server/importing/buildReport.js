@@ -1,5 +1,5 @@
 import { formatCount, MAX_KEYWORD_LENGTH, MAX_URL_LENGTH } from '@hopword/core';
-import { truncateValue } from './errors.js';
+import { truncateValue } from './formatValues.js';
 import { convertKeyword } from './fields/keyword.js';
 import { formatRejectedCsv } from './rejectedCsv.js';
 

@@ -8,7 +8,8 @@ import {
   normalizeUrl,
   parseEmailList,
 } from '@hopword/core';
-import { quoteValue, RowError, truncateValue } from './errors.js';
+import { RowError } from './errors.js';
+import { quoteValue, truncateValue } from './formatValues.js';
 import { mayHaveThreeDecimals, parseCount } from './fields/counts.js';
 import { inferDateOrder, parseDate } from './fields/dates.js';
 import { convertDestination } from './fields/destination.js';
@@ -31,7 +32,7 @@ const FIELD_LABELS = {
   tagIds: 'Tags',
 };
 
-/** Determines how the file spells dates and counts. A given `dateOrder` overrides the inference. */
+/** Infers the file's date and count formats. A given `dateOrder` overrides the inference. */
 export function inferNotation(rows, dateOrder) {
   return {
     dateOrder: dateOrder ?? inferDateOrder(rows.flatMap((row) => [row.createdAt, row.updatedAt])),

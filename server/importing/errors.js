@@ -1,7 +1,4 @@
-import { AppError, truncateText } from '@hopword/core';
-
-const MAX_QUOTED_LENGTH = 80;
-const MAX_LISTED_COUNT = 12;
+import { AppError } from '@hopword/core';
 
 /** Rejects one row. Its `code` and `message` appear in the report. */
 export class RowError extends Error {
@@ -15,22 +12,4 @@ export class RowError extends Error {
 /** Rejects the whole file. Users see `message`. */
 export function createParseError(message) {
   return new AppError('import_parse_failed', message);
-}
-
-/** `truncateText` for a value of unbounded length. A code point has at most two code units. */
-export function truncateValue(text, maxLength) {
-  return text.length <= maxLength
-    ? text
-    : truncateText(text.slice(0, 2 * maxLength + 2), maxLength);
-}
-
-/** Formats a value from the file for a message. */
-export function quoteValue(text) {
-  return `“${truncateValue(text, MAX_QUOTED_LENGTH)}”`;
-}
-
-export function quoteValues(texts) {
-  const list = texts.slice(0, MAX_LISTED_COUNT).map(quoteValue).join(', ');
-  const omittedCount = texts.length - MAX_LISTED_COUNT;
-  return omittedCount > 0 ? `${list} and ${omittedCount} more` : list || 'none';
 }

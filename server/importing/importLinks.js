@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { and, eq, sql } from 'drizzle-orm';
 import { readSnapshot } from '../db/readSnapshot.js';
 import { classifications, links, memberships, tags } from '../db/schema/index.js';
@@ -37,7 +37,7 @@ async function decodeBatches(batches) {
   const decodedBatches = [];
   for (const batch of batches) {
     decodedBatches.push(JSON.parse(batch));
-    await setImmediate();
+    await waitForNextTurn();
   }
   return decodedBatches;
 }

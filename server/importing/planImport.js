@@ -1,5 +1,5 @@
-import { buildReport } from './buildReport.js';
 import { assertWithinLinkLimit } from '../services/linkLimit.js';
+import { buildReport } from './buildReport.js';
 import { planRows } from './planRows.js';
 import { planTags } from './planTags.js';
 import { readImportFile } from './sources/readImportFile.js';

@@ -6,7 +6,7 @@ import { createLink, deleteLink, getLink, restoreLink, updateLink } from '../ser
 import { pullChanges, syncCursorSchema } from '../services/sync.js';
 import { listTrash, trashCursorSchema } from '../services/trash.js';
 
-export function createLinkRouter({ db, requireSession, requireSessionOrExtension }) {
+export function createLinksRouter({ db, requireSession, requireSessionOrExtension }) {
   const router = Router();
 
   router.get(

@@ -35,7 +35,7 @@ function redirectToDashboard(response, page, parameters) {
   sendRedirect(response, `/app/${page}?${new URLSearchParams(parameters)}`);
 }
 
-export function createRedirectRouter(context) {
+export function createRedirectsRouter(context) {
   const { settings, keywordResolver, recordVisit } = context;
   const router = Router();
 

@@ -2,7 +2,6 @@ import { idField, parseInput } from '@hopword/core';
 import { Router } from 'express';
 import * as z from 'zod';
 import { clearSessionCookie } from '../middleware/sessionCookie.js';
-import { refreshSession } from '../services/login.js';
 import {
   createExtensionToken,
   endCurrentSession,
@@ -10,6 +9,7 @@ import {
   revokeSession,
   selectWorkspace,
 } from '../services/sessions.js';
+import { refreshSession } from '../services/tokenRotation.js';
 import { deviceSchema, tokenField } from './sessionSchemas.js';
 
 const refreshSchema = z.object({ refreshToken: tokenField });

@@ -16,7 +16,7 @@ import {
   updateTag,
 } from '../services/tags.js';
 
-export function createTagRouter({ db, requireSession, requireSessionOrExtension }) {
+export function createTagsRouter({ db, requireSession, requireSessionOrExtension }) {
   const router = Router();
 
   router.get(

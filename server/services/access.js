@@ -1,4 +1,4 @@
-import { AppError, idField, isAdmin } from '@hopword/core';
+import { AppError, createValidationError, idField, isAdmin } from '@hopword/core';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { prepareQuery } from '../db/prepareQuery.js';
 import { memberships, sessions, workspaces } from '../db/schema/index.js';
@@ -16,6 +16,11 @@ export const IS_SESSION_MEMBERSHIP = and(
 /** The same error for what does not exist and for what the caller may not see. */
 export function createNotFoundError() {
   return new AppError('not_found', 'The resource does not exist');
+}
+
+/** For a client-chosen `id` that belongs to a resource that the request cannot return. */
+export function createIdInUseError() {
+  return createValidationError({ id: 'This id is already in use' });
 }
 
 /** Returns a path parameter as a lowercase UUID. Any other text names no resource. */

@@ -2,8 +2,10 @@ import { AppError } from '@hopword/core';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { prepareQuery } from '../db/prepareQuery.js';
 import { sessions } from '../db/schema/index.js';
-import { addSecondsToNow, DAY_SECONDS, NOW } from '../db/time.js';
+import { addSecondsToNow, DAY_SECONDS, MINUTE_SECONDS, NOW } from '../db/time.js';
 import { hashToken } from './tokens.js';
+
+export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * MINUTE_SECONDS;
 
 /** How long each type of session lasts after its last use. */
 export const SESSION_LIFETIME_SECONDS = {
@@ -20,7 +22,7 @@ const IS_RENEWAL_DUE = or(
   IS_ROTATION_UNCONFIRMED,
 );
 
-/** The selection that makes a "caller", which services take to identify who is asking. */
+/** The columns of a `caller`: the authenticated session that services take as an argument. */
 export const CALLER_COLUMNS = {
   sessionId: sessions.id,
   userId: sessions.userId,

@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { createValidationError, MAX_TAGS_PER_LINK, TAG_LIMIT_MESSAGE } from '@hopword/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { tags } from '../db/schema/index.js';
 import { advanceTagRevision, buildNameColumns } from './tags.js';
 
-// A statement takes at most 65,535 parameters.
-const INSERT_CHUNK_SIZE = 1_000;
-
-/**
- * Returns the id for each of `names` in `table`, which is `tags` or `classifications`, and creates
- * the rows that do not exist. The caller holds the workspace's lock.
- */
-export async function findOrCreateByNames(tx, table, workspaceId, names) {
+/** Returns the tag id for each of `names`, and creates the tags that do not exist. */
+async function findOrCreateTags(tx, workspaceId, names) {
   if (names.length === 0) return [];
   const nameColumns = names.map(buildNameColumns);
   const lowercaseNames = nameColumns.map(({ lowercaseName }) => lowercaseName);
-  const hasName = sql`${table.lowercaseName} = any(${sql.param(lowercaseNames)})`;
   const storedRows = await tx
     .select()
-    .from(table)
-    .where(and(eq(table.workspaceId, workspaceId), hasName));
+    .from(tags)
+    .where(and(eq(tags.workspaceId, workspaceId), inArray(tags.lowercaseName, lowercaseNames)));
   const idsByName = new Map(storedRows.map((row) => [row.lowercaseName, row.id]));
 
   const newRows = [];
@@ -29,10 +22,10 @@ export async function findOrCreateByNames(tx, table, workspaceId, names) {
     idsByName.set(columns.lowercaseName, id);
     newRows.push({ id, workspaceId, ...columns });
   }
-  for (let startIndex = 0; startIndex < newRows.length; startIndex += INSERT_CHUNK_SIZE) {
-    await tx.insert(table).values(newRows.slice(startIndex, startIndex + INSERT_CHUNK_SIZE));
+  if (newRows.length > 0) {
+    await tx.insert(tags).values(newRows);
+    await advanceTagRevision(tx, workspaceId);
   }
-  if (newRows.length > 0) await advanceTagRevision(tx, workspaceId);
   return lowercaseNames.map((lowercaseName) => idsByName.get(lowercaseName));
 }
 
@@ -47,10 +40,13 @@ async function assertTagsExist(tx, workspaceId, tagIds) {
   }
 }
 
-/** Returns a link's `tagIds` followed by the ids for `newTagNames`, without duplicates. */
+/**
+ * Returns a link's `tagIds` followed by the ids for `newTagNames`, without duplicates.
+ * The caller holds the workspace's lock.
+ */
 export async function resolveTagIds(tx, workspaceId, { tagIds = [], newTagNames = [] }) {
   await assertTagsExist(tx, workspaceId, tagIds);
-  const namedTagIds = await findOrCreateByNames(tx, tags, workspaceId, newTagNames);
+  const namedTagIds = await findOrCreateTags(tx, workspaceId, newTagNames);
   const allTagIds = [...new Set([...tagIds, ...namedTagIds])];
   if (allTagIds.length > MAX_TAGS_PER_LINK) {
     throw createValidationError({ tagIds: TAG_LIMIT_MESSAGE });

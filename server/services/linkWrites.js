@@ -9,12 +9,6 @@ import { advanceRevision } from './revisions.js';
 const INSERT_CHUNK_SIZE = 2_000;
 const MIN_LINK_COUNT_TO_ANALYZE = 1_000;
 
-/** Counts the links that are not deleted. */
-export async function getLinkCount(db, workspaceId) {
-  const [row] = await db.select().from(linkCounts).where(eq(linkCounts.workspaceId, workspaceId));
-  return row?.linkCount ?? 0;
-}
-
 /** Throws `payload_too_large` when adding `delta` exceeds the workspace's limit. */
 export async function adjustLinkCount(tx, workspaceId, delta) {
   const [{ linkCount }] = await tx
@@ -28,7 +22,7 @@ export async function adjustLinkCount(tx, workspaceId, delta) {
   assertWithinLinkLimit(linkCount);
 }
 
-// Rows travel as one JSON parameter, since Drizzle is slow to build thousands of parameters.
+// Rows are sent as one JSON parameter, since Drizzle is slow to build thousands of parameters.
 async function insertLinkTags(tx, taggedLinks) {
   const rows = taggedLinks.flatMap(({ id, tagIds = [] }) =>
     tagIds.map((tagId, position) => ({ linkId: id, tagId, position })),

@@ -7,7 +7,6 @@ import {
   canCreateLink,
   canDeleteLink,
   createDuplicateKeywordError,
-  createValidationError,
   getDefaultTitle,
   getLookupKey,
 } from '@hopword/core';
@@ -16,6 +15,7 @@ import { isUniqueViolation } from '../db/errors.js';
 import { links } from '../db/schema/index.js';
 import {
   assertPermission,
+  createIdInUseError,
   createNotFoundError,
   lockWorkspaceAsMember,
   requireMembership,
@@ -28,10 +28,6 @@ import { adjustLinkCount, insertLinks, writeLinkFields } from './linkWrites.js';
 const CURRENT_TIME = sql`clock_timestamp()`;
 // Rises even for two edits within a millisecond, or after the clock was set back.
 const NEXT_UPDATED_AT = sql`greatest(${CURRENT_TIME}, ${links.updatedAt} + interval '1 ms')`;
-
-function createIdInUseError() {
-  return createValidationError({ id: 'This id is already in use' });
-}
 
 async function assertKeywordAvailable(tx, { workspaceId, keyword }) {
   const candidates = await findLiveLinksByLookupKeys(tx, workspaceId, [getLookupKey(keyword)]);

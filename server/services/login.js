@@ -1,7 +1,7 @@
 import { AppError } from '@hopword/core';
 import { verifyPassword } from './passwords.js';
-import { createSession, rotateTokens } from './sessions.js';
-import { findUserByEmail, getUser, lockUser, serializeUser } from './users.js';
+import { createSession } from './sessions.js';
+import { findUserByEmail, lockUser, serializeUser } from './users.js';
 
 function createInvalidCredentialsError() {
   return new AppError('invalid_credentials', 'The email address or the password is wrong');
@@ -9,7 +9,7 @@ function createInvalidCredentialsError() {
 
 /** Returns the user's row. `network` identifies the client for the rate limits. */
 export async function verifyLogin({ db, rateLimiter }, { email, password, network }) {
-  // Attempts are counted first, so that parallel guesses cannot exceed a limit. The account's own
+  // Attempts are counted first, so that parallel requests cannot exceed a limit. The account's own
   // limit comes last, so that a single network cannot use it up and lock the owner out.
   const accountAndNetwork = `${email} ${network}`;
   await rateLimiter.consumePoints('loginByAccountAndNetwork', accountAndNetwork);
@@ -40,9 +40,4 @@ export function signIn(db, user, { sessionType, deviceName }) {
     });
     return { accessToken, refreshToken, user: serializeUser(user) };
   });
-}
-
-export async function refreshSession(db, refreshToken) {
-  const { userId, ...tokens } = await rotateTokens(db, refreshToken);
-  return { ...tokens, user: serializeUser(await getUser(db, userId)) };
 }

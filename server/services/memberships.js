@@ -61,7 +61,7 @@ export function createLastAdminError(workspaceNames) {
   return new AppError('last_admin_required', message, { workspaceNames });
 }
 
-/** Returns the membership of the longest-standing active admin other than `userId`, or null. */
+/** Returns the membership of the earliest-invited active admin other than `userId`, or null. */
 export async function findOtherAdmin(db, { workspaceId, userId }) {
   const [admin] = await db
     .select()

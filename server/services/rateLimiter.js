@@ -36,7 +36,7 @@ export function createRateLimiter(db) {
   );
 
   return {
-    /** Throws `rate_limited` when `key` has used up the limit. */
+    /** Throws `rate_limited` when `key` has exceeded the limit. */
     async consumePoints(limitName, key, pointCount = 1) {
       try {
         await limiters.get(limitName).consume(hashToken(key), pointCount);

@@ -8,7 +8,7 @@ import { lockUserWorkspaces } from './access.js';
 /** The NOTIFY channel whose payload is `<workspaceId>:<revision>`. */
 export const REVISION_CHANNEL = 'revision_advanced';
 
-/** A client whose cursor is more revisions behind than this reloads the library. */
+/** A cursor that is at least this many revisions old gets `reset`. */
 const RETAINED_REVISION_COUNT = 10_000;
 
 /**

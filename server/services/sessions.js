@@ -1,7 +1,6 @@
-import { createHmac } from 'node:crypto';
 import { and, desc, eq, gt, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 import { sessions } from '../db/schema/index.js';
-import { addSecondsToNow, MINUTE_SECONDS, NOW } from '../db/time.js';
+import { addSecondsToNow, NOW } from '../db/time.js';
 import {
   createNotFoundError,
   lockWorkspaceAsMember,
@@ -9,8 +8,8 @@ import {
   requireMembership,
 } from './access.js';
 import {
+  ACCESS_TOKEN_LIFETIME_SECONDS,
   createInvalidTokenError,
-  IS_ROTATION_UNCONFIRMED,
   SESSION_LIFETIME_SECONDS,
 } from './authentication.js';
 import { generateToken, hashToken } from './tokens.js';
@@ -18,9 +17,6 @@ import { lockUser } from './users.js';
 
 /** The NOTIFY channel whose payload is the id of a session that ended. */
 export const SESSION_ENDED_CHANNEL = 'session_ended';
-
-const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * MINUTE_SECONDS;
-const ROTATION_GRACE_SECONDS = MINUTE_SECONDS;
 
 const DEFAULT_DEVICE_NAMES = {
   token: 'Unnamed device',
@@ -48,57 +44,6 @@ export async function createSession(
     })
     .returning({ id: sessions.id });
   return { id, accessToken, refreshToken };
-}
-
-// The new pair is a function of the presented token and a stored salt. A repeated request thus gets
-// the same pair, although the database holds no token.
-function deriveTokens(refreshToken, rotationSalt) {
-  const deriveToken = (label) =>
-    createHmac('sha256', refreshToken).update(`${label}:${rotationSalt}`).digest('base64url');
-  return { accessToken: deriveToken('access'), refreshToken: deriveToken('refresh') };
-}
-
-/** Exchanges a refresh token for `{ userId, accessToken, refreshToken }`. */
-export async function rotateTokens(db, refreshToken) {
-  const presentedHash = hashToken(refreshToken);
-  const rotationSalt = generateToken();
-  const tokens = deriveTokens(refreshToken, rotationSalt);
-  const [session] = await db
-    .update(sessions)
-    .set({
-      tokenHash: hashToken(tokens.accessToken),
-      tokenExpiresAt: addSecondsToNow(ACCESS_TOKEN_LIFETIME_SECONDS),
-      refreshTokenHash: hashToken(tokens.refreshToken),
-      previousRefreshTokenHash: presentedHash,
-      rotationSalt,
-      rotatedAt: NOW,
-      lastUsedAt: NOW,
-      expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS.token),
-    })
-    .where(and(eq(sessions.refreshTokenHash, presentedHash), gt(sessions.expiresAt, NOW)))
-    .returning({ userId: sessions.userId });
-  if (session) return { userId: session.userId, ...tokens };
-
-  // A phone that lost the response can stay offline for much longer than the grace period.
-  const [rotatedSession] = await db
-    .update(sessions)
-    .set({ tokenExpiresAt: addSecondsToNow(ACCESS_TOKEN_LIFETIME_SECONDS) })
-    .where(
-      and(
-        eq(sessions.previousRefreshTokenHash, presentedHash),
-        gt(sessions.expiresAt, NOW),
-        or(
-          gt(sessions.rotatedAt, addSecondsToNow(-ROTATION_GRACE_SECONDS)),
-          IS_ROTATION_UNCONFIRMED,
-        ),
-      ),
-    )
-    .returning({ userId: sessions.userId, rotationSalt: sessions.rotationSalt });
-  if (!rotatedSession) throw createInvalidTokenError();
-  return {
-    userId: rotatedSession.userId,
-    ...deriveTokens(refreshToken, rotatedSession.rotationSalt),
-  };
 }
 
 /**

@@ -4,7 +4,13 @@ import { compareNames, createValidationError } from '@hopword/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { classifications, links, linkTags, tags, workspaces } from '../db/schema/index.js';
 import { readSnapshot } from '../db/readSnapshot.js';
-import { createNotFoundError, lockWorkspaceAsAdmin, parseId, requireMembership } from './access.js';
+import {
+  createIdInUseError,
+  createNotFoundError,
+  lockWorkspaceAsAdmin,
+  parseId,
+  requireMembership,
+} from './access.js';
 import { advanceRevision, restampLinks } from './revisions.js';
 
 export function buildNameColumns(name) {
@@ -90,7 +96,7 @@ function createRow(db, caller, table, fields) {
     const values = { ...fields, ...buildNameColumns(fields.name) };
     await assertValidRow(tx, table, values);
     const [row] = await tx.insert(table).values(values).onConflictDoNothing().returning();
-    if (!row) throw createValidationError({ id: 'This id is already in use' });
+    if (!row) throw createIdInUseError();
     await advanceTagRevision(tx, workspace.id);
     return serializeRow(row);
   });

@@ -18,7 +18,7 @@ export async function listTrash(db, caller, workspaceId, position) {
       and(
         eq(links.workspaceId, access.workspace.id),
         isNotNull(links.deletedAt),
-        // This only keeps a member's pages full: canDeleteLink decides what the caller sees.
+        // A prefilter that avoids short pages. canDeleteLink decides what the caller sees.
         isAdmin(access) ? undefined : eq(links.creatorId, caller.userId),
         position
           ? sql`(${links.deletedAt}, ${links.id}) < (${position.deletedAt}, ${position.id})`

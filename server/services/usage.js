@@ -7,7 +7,7 @@ import { requireMembership } from './access.js';
 import { cursorTimeField, encodeCursor } from './cursors.js';
 import { IS_LIVE_LINK } from './linkQueries.js';
 
-// `countedAt` is set before its transaction commits, so a cursor lags by more than one can last.
+// `countedAt` is set before the commit, so the overlap must exceed the longest transaction.
 const CURSOR_OVERLAP_SECONDS = 2 * MINUTE_SECONDS;
 
 export const useCountCursorSchema = z.object({ countedAt: cursorTimeField });

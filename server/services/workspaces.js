@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { createValidationError, foldText } from '@hopword/core';
+import { foldText } from '@hopword/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { memberships, workspaces } from '../db/schema/index.js';
-import { IS_ACTIVE_MEMBERSHIP, lockWorkspaceAsAdmin } from './access.js';
+import { createIdInUseError, IS_ACTIVE_MEMBERSHIP, lockWorkspaceAsAdmin } from './access.js';
 import { advanceRevision } from './revisions.js';
 import { lockUser } from './users.js';
 
@@ -57,7 +57,7 @@ async function insertWorkspace(tx, values, slug = buildSlug(values.name)) {
 
 async function getRepeatedWorkspace(tx, caller, workspaceId) {
   const workspace = (await listWorkspaces(tx, caller)).find(({ id }) => id === workspaceId);
-  if (!workspace) throw createValidationError({ id: 'This id is already in use' });
+  if (!workspace) throw createIdInUseError();
   return workspace;
 }
 

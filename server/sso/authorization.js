@@ -46,7 +46,7 @@ export async function startAuthorization(
   }
 }
 
-// An unproven address is never refused here, which would reveal whether it has an account.
+// An unverified address is never refused here, which would reveal whether it has an account.
 async function isSignupRefused(context, identity) {
   if (!identity.isEmailVerified || (await findIdentityUser(context.db, identity))) return false;
   return !(await isEmailAdmitted(context, identity.email));

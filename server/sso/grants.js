@@ -45,7 +45,7 @@ async function requestVerification(context, grant) {
   return { email, verificationToken: await createGrant(db, 'verification', grant) };
 }
 
-/** Returns `{ user }`, or `{ verification }` when the address must first be proven by email. */
+/** Returns `{ user }`, or `{ verification }` when the address must first be verified by email. */
 export async function redeemSsoCode(context, { code, codeVerifier }) {
   const { db } = context;
   const [grant] = await db.delete(ssoGrants).where(matchesValidGrant('code', code)).returning();

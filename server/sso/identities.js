@@ -18,7 +18,7 @@ export async function isEmailAdmitted(context, email) {
   return (await findUserByEmail(context.db, email)) !== null || isSignupAllowed(context, email);
 }
 
-/** Attaches an identity whose address is proven to that address's account, new or existing. */
+/** Attaches an identity with a verified `email` to that address's account, new or existing. */
 export async function attachIdentity(context, { issuer, subject, email, displayName }) {
   assertPermission(await isEmailAdmitted(context, email), 'This address requires an invitation');
   return context.db.transaction(async (tx) => {

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
+import { readSnapshot } from '../../server/db/readSnapshot.js';
 import { links, linkVisits } from '../../server/db/schema/index.js';
 import {
   createTestDatabase,
@@ -61,8 +62,11 @@ it('keeps the visit of every answered redirect after SIGKILL', async () => {
     server.request('GET', '/go/wiki', { as: team.member }),
   );
 
-  const visitCount = await database.db.$count(linkVisits, eq(linkVisits.linkId, link.id));
-  const [{ useCount }] = await database.db.select().from(links);
+  // PostgreSQL can still commit the killed process's last statement between two queries.
+  const { visitCount, useCount } = await readSnapshot(database.db, async (tx) => ({
+    visitCount: await tx.$count(linkVisits, eq(linkVisits.linkId, link.id)),
+    useCount: (await tx.select().from(links))[0].useCount,
+  }));
   expect(visitCount).toBeGreaterThanOrEqual(responses.length);
   expect(useCount).toBe(visitCount);
 });

@@ -13,7 +13,7 @@ import {
 } from '../helpers/index.js';
 import { waitForBlockedQuery } from '../helpers/queries.js';
 
-// Shorter than the defaults, which a silent outage would make these tests wait for.
+// Shorter than the defaults, which an unresponsive database would make these tests wait for.
 const TIMEOUT_PARAMETERS = { query_timeout: 2_000, idle_in_transaction_session_timeout: 2_000 };
 
 let database;
@@ -41,7 +41,7 @@ function postLink(keyword) {
 
 describe.each([
   ['refuses connections', () => proxy.refuseConnections()],
-  ['goes silent', () => proxy.silenceConnections()],
+  ['stops responding', () => proxy.dropTraffic()],
 ])('when the database %s', (_description, startOutage) => {
   it('answers 503', async () => {
     await createTestLink(server, team.admin, team.workspace, { keyword: 'wiki' });

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { lockWorkspace } from '../../server/services/access.js';
 import {
   createTestDatabase,
@@ -48,4 +48,12 @@ it('closes sockets with 1001 on SIGTERM', async () => {
   const { exitCode } = await server.stop();
 
   expect([await client.waitForClose(), exitCode]).toEqual([1001, 0]);
+});
+
+it('exits with 0 although a client never acknowledges the close', async () => {
+  const { socket } = await subscribeToEvents(server, team.member, team.workspace);
+  onTestFinished(() => socket.terminate());
+  socket.pause();
+
+  expect(await server.stop()).toEqual({ exitCode: 0, stderr: '' });
 });

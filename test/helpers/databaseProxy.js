@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import pg from 'pg';
 import { LOOPBACK_HOST } from './network.js';
+import { findFreePort } from './ports.js';
 
 function getSocketAddress(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
@@ -11,7 +12,7 @@ function getSocketAddress(databaseUrl) {
 /** Starts a TCP proxy to PostgreSQL that can simulate outages. Connect through its `url`. */
 export async function startDatabaseProxy(databaseUrl) {
   const sockets = new Set();
-  let isSilent = false;
+  let isDroppingTraffic = false;
 
   function trackSocket(socket) {
     sockets.add(socket);
@@ -21,13 +22,13 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const tcpServer = net.createServer({ noDelay: true }, (downstream) => {
     trackSocket(downstream);
-    if (isSilent) return;
+    if (isDroppingTraffic) return;
     const upstream = trackSocket(net.connect(getSocketAddress(databaseUrl)));
     downstream.on('close', () => upstream.destroy());
     downstream.pipe(upstream).pipe(downstream);
   });
-  await once(tcpServer.listen(0, LOOPBACK_HOST), 'listening');
-  const { port } = tcpServer.address();
+  const port = await findFreePort();
+  await once(tcpServer.listen(port, LOOPBACK_HOST), 'listening');
 
   const url = new URL(databaseUrl);
   url.host = `${LOOPBACK_HOST}:${port}`;
@@ -45,13 +46,13 @@ export async function startDatabaseProxy(databaseUrl) {
     refuseConnections,
 
     /** Acts as a network partition. Connections that are open during it never recover. */
-    silenceConnections() {
-      isSilent = true;
+    dropTraffic() {
+      isDroppingTraffic = true;
       for (const socket of sockets) socket.unpipe();
     },
 
     async restoreConnections() {
-      isSilent = false;
+      isDroppingTraffic = false;
       if (!tcpServer.listening) await once(tcpServer.listen(port, LOOPBACK_HOST), 'listening');
     },
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { EXPORT_FORMATS } from '../../server/exporting/formats.js';
 
 export function readImportFixture(fileName) {
   return readFileSync(new URL(`../fixtures/import/${fileName}`, import.meta.url));
@@ -11,6 +12,13 @@ export function buildLinksCsv(rowCount, keywordPrefix = 'link') {
     (_, index) => `${keywordPrefix}${index},https://docs.example.test/${index}`,
   );
   return ['keyword,url', ...rows].join('\n');
+}
+
+/** The text of an export of `links`, built without a database. */
+export function formatExportFile(format, links) {
+  const { formatHeader, formatLinks, footer } = EXPORT_FORMATS[format];
+  const header = formatHeader({ workspace: { name: 'Ops' }, tags: [], classifications: [] });
+  return header + formatLinks(links) + footer;
 }
 
 /** Sends `content`, a string or a Buffer, as the team's admin. `query` may override the format. */

@@ -27,9 +27,21 @@ export function createTestLink(server, user, workspace, fields) {
   return requestSuccessfully(server, 'POST', '/links', { as: user, body });
 }
 
+/** `createTestTeam` with the admin's `link`, whose keyword defaults to `wiki`. */
+export async function createTestTeamWithLink(server, linkFields) {
+  const team = await createTestTeam(server);
+  const fields = { keyword: 'wiki', ...linkFields };
+  return { ...team, link: await createTestLink(server, team.admin, team.workspace, fields) };
+}
+
 export function createTestTag(server, admin, workspace, fields) {
   const body = { workspaceId: workspace.id, name: 'Engineering', ...fields };
   return requestSuccessfully(server, 'POST', '/tags', { as: admin, body });
+}
+
+export function createTestClassification(server, admin, workspace, fields) {
+  const body = { workspaceId: workspace.id, name: 'Department', ...fields };
+  return requestSuccessfully(server, 'POST', '/classifications', { as: admin, body });
 }
 
 export function getTestLink(server, user, link) {

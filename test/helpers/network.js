@@ -1,16 +1,4 @@
-import { once } from 'node:events';
-import net from 'node:net';
-
 export const LOOPBACK_HOST = '127.0.0.1';
-
-/** PUBLIC_URL holds the port, so a server's port must be known before it listens. */
-export async function findFreePort() {
-  const server = net.createServer().listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /**
  * Sends a request without following redirects, and returns `{ status, headers, body }`. `as` is

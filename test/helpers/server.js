@@ -5,7 +5,8 @@ import { createLogger } from '../../server/logger.js';
 import { createMailer } from '../../server/mail/createMailer.js';
 import { readSettings } from '../../server/settings.js';
 import { createTestDatabase } from './database.js';
-import { findFreePort, LOOPBACK_HOST, sendRequest } from './network.js';
+import { LOOPBACK_HOST, sendRequest } from './network.js';
+import { findFreePort } from './ports.js';
 
 export function buildTestEnv({ databaseUrl, smtpUrl, port }) {
   return {
@@ -26,7 +27,7 @@ export function buildTestEnv({ databaseUrl, smtpUrl, port }) {
  */
 export async function startTestServer({ env, poolSize, ssoAccounts } = {}) {
   const database = await createTestDatabase({ poolSize });
-  const smtpServer = await startSmtpServer();
+  const smtpServer = await startSmtpServer({ port: await findFreePort() });
   const port = await findFreePort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const settings = readSettings({

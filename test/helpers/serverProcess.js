@@ -4,7 +4,8 @@ import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { startSmtpServer } from '../../dev/smtpServer.js';
-import { findFreePort, LOOPBACK_HOST, sendRequest } from './network.js';
+import { LOOPBACK_HOST, sendRequest } from './network.js';
+import { findFreePort } from './ports.js';
 import { buildTestEnv } from './server.js';
 
 const SERVER_ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
@@ -55,6 +56,7 @@ export async function startServerProcess({ databaseUrl, env }) {
 
   return {
     url,
+    pid: child.pid,
     smtpServer,
     logEntries,
     request: (method, path, options) => sendRequest(url, method, path, options),

@@ -47,6 +47,10 @@ it('delivers a lock from a client of one server process to a client of another',
 
   await first.library.updateLink(link.id, { locked: true });
 
-  await waitUntil(() => second.library.store.getState().links[0]?.locked);
-  expect(second.eventTypes).toContain('link.updated');
+  // The pull that follows `ready` can deliver the lock before the event arrives.
+  await waitUntil(() => second.eventTypes.includes('link.updated'));
+  const lockedLink = await waitUntil(() =>
+    second.library.store.getState().links.find(({ locked }) => locked),
+  );
+  expect(lockedLink.id).toBe(link.id);
 });

@@ -36,10 +36,13 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
     ]);
   });
 
-  it('holds nothing from dev/, test/ or any other directory but its three', () => {
+  it('holds sources from client/, core/ and mobile/ only', () => {
     const directories = new Set(ownSources.map((source) => source.split('/')[0]));
 
     expect([...directories].sort()).toEqual(['client', 'core', 'mobile']);
+  });
+
+  it('holds no test file', () => {
     expect(ownSources.filter((source) => TEST_DIRECTORY.test(source))).toEqual([]);
   });
 });

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll } from 'vitest';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const requireFromMobile = createRequire(path.join(MOBILE_DIRECTORY, 'package.json'));
 

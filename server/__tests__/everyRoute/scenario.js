@@ -1,6 +1,7 @@
 import { splitOnce } from '@hopword/core';
 import {
   addTestMember,
+  createTestClassification,
   createTestExtensionToken,
   createTestLink,
   createTestSession,
@@ -48,12 +49,8 @@ export async function createScenario(server) {
   const admin = await createTestUser(server, { password: PASSWORD });
   const workspace = await createTestWorkspace(server, admin);
   const callers = await createCallers(server, workspace, admin);
-  const body = { workspaceId: workspace.id, name: 'Department' };
+  const body = { workspaceId: workspace.id };
   await requestSuccessfully(server, 'PUT', '/me/workspace', { as: admin, body });
-  const classification = await requestSuccessfully(server, 'POST', '/classifications', {
-    as: admin,
-    body,
-  });
   const link = await createTestLink(server, admin, workspace, { keyword: 'wiki' });
   const deletedLink = await createTestLink(server, admin, workspace);
   await deleteTestLink(server, admin, deletedLink);
@@ -69,7 +66,7 @@ export async function createScenario(server) {
     updatedAt: link.updatedAt,
     deletedLinkId: deletedLink.id,
     tagId: (await createTestTag(server, admin, workspace)).id,
-    classificationId: classification.id,
+    classificationId: (await createTestClassification(server, admin, workspace)).id,
   };
 }
 

@@ -21,7 +21,7 @@ afterEach(() => Promise.all([closeDatabase(db), proxy.close()]));
 
 it('discards the connection on which BEGIN failed', async () => {
   (await db.$client.connect()).release();
-  proxy.silenceConnections();
+  proxy.dropTraffic();
 
   await expect(db.transaction((tx) => tx.execute(sql`select 1`))).rejects.toSatisfy(
     isDatabaseUnavailable,

@@ -5,7 +5,7 @@ import {
   createTestTeam,
   insertTestLinks,
 } from '../../../test/helpers/index.js';
-import { findOrCreateByNames } from '../../services/linkTags.js';
+import { buildNameColumns } from '../../services/tags.js';
 import { links, tags, workspaces } from '../schema/index.js';
 
 let database;
@@ -14,6 +14,12 @@ beforeAll(async () => {
   database = await createTestDatabase();
 });
 afterAll(() => database.drop());
+
+async function insertTags(workspace, names) {
+  const rows = names.map((name) => ({ workspaceId: workspace.id, ...buildNameColumns(name) }));
+  const insertedRows = await database.db.insert(tags).values(rows).returning();
+  return insertedRows.map(({ id }) => id);
+}
 
 describe("the library's constraints", () => {
   it.each([
@@ -38,7 +44,7 @@ describe("the library's constraints", () => {
 
   it('refuse an eleventh tag on a link', async () => {
     const { workspace } = await createTestTeam(database);
-    const tagIds = await findOrCreateByNames(database.db, tags, workspace.id, [...'abcdefghijk']);
+    const tagIds = await insertTags(workspace, [...'abcdefghijk']);
 
     const insertion = insertTestLinks(database, workspace, { linkCount: 1, tagIds });
 
@@ -49,7 +55,7 @@ describe("the library's constraints", () => {
 
   it('delete the links of a deleted workspace', async () => {
     const { workspace } = await createTestTeam(database);
-    const tagIds = await findOrCreateByNames(database.db, tags, workspace.id, ['HR']);
+    const tagIds = await insertTags(workspace, ['HR']);
     const [link] = await insertTestLinks(database, workspace, { linkCount: 1, tagIds });
 
     await database.db.delete(workspaces).where(eq(workspaces.id, workspace.id));

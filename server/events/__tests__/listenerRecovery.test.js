@@ -18,7 +18,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-/** Subscribes a member to a hub whose database connections have just been cut. */
+/** Subscribes a member to a hub whose database connections have just been closed. */
 async function subscribeDuringOutage() {
   const team = await createTestTeam(server);
   const proxy = await startDatabaseProxy(server.databaseUrl);

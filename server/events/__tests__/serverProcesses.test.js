@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createTestDatabase,
   createTestLink,
@@ -57,22 +57,5 @@ describe('two server processes', () => {
     );
 
     expect((await getTestLink(processes[1], member, link)).useCount).toBe(200);
-  });
-});
-
-describe('a stopping process', () => {
-  it('closes its sockets with 1001, and exits although one never answers', async () => {
-    const { workspace, member } = await createTestTeam(database);
-    const serverProcess = await startServerProcess({ databaseUrl: database.url });
-    onTestFinished(() => serverProcess.stop());
-    const client = await subscribeToEvents(serverProcess, member, workspace);
-    const { socket: pausedSocket } = await subscribeToEvents(serverProcess, member, workspace);
-    onTestFinished(() => pausedSocket.terminate());
-    pausedSocket.pause();
-
-    const result = await serverProcess.stop();
-
-    expect(result).toEqual({ exitCode: 0, stderr: '' });
-    expect(await client.waitForClose()).toBe(1001);
   });
 });

@@ -77,7 +77,7 @@ describe('socket authentication', () => {
     },
   );
 
-  it('sends no event before it', async () => {
+  it('sends no event to an unauthenticated socket', async () => {
     const { workspace, admin } = await createTestTeam(server);
     const anonymousClient = await connectEventSocket(server, workspace);
     const client = await subscribeToEvents(server, admin, workspace);

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   connectEventSocket,
@@ -8,9 +7,9 @@ import {
   insertTestLinks,
   startTestServer,
   subscribeToEvents,
+  updateTestSession,
   waitUntil,
 } from '../../../test/helpers/index.js';
-import { sessions } from '../../db/schema/index.js';
 import { startTestHub } from './startTestHub.js';
 
 let server;
@@ -31,10 +30,6 @@ function runHeartbeat() {
   vi.advanceTimersByTime(30_000);
 }
 
-function updateSession(user, columns) {
-  return server.db.update(sessions).set(columns).where(eq(sessions.id, user.sessionId));
-}
-
 describe('a socket', () => {
   it('is closed when it never authenticates', async () => {
     const { workspace } = await createTestTeam(server);
@@ -45,7 +40,7 @@ describe('a socket', () => {
     expect(await client.waitForClose()).toBe(4401);
   });
 
-  it('is dropped when it leaves a protocol ping unanswered', async () => {
+  it('is terminated when it leaves a protocol ping unanswered', async () => {
     const { workspace, member } = await createTestTeam(server);
     const client = await subscribeToEvents(await startTestHub(server), member, workspace, {
       autoPong: false,
@@ -61,7 +56,7 @@ describe('a socket', () => {
   it('stays open while it answers pings, even after its access token expires', async () => {
     const { workspace, admin, member } = await createTestTeam(server);
     const client = await subscribeToEvents(await startTestHub(server), member, workspace);
-    await updateSession(member, { tokenExpiresAt: new Date(0) });
+    await updateTestSession(server, member, { tokenExpiresAt: new Date(0) });
 
     runHeartbeat();
     await once(client.socket, 'ping');
@@ -77,14 +72,14 @@ describe('a socket', () => {
   it('is closed with 4401 after its session expires', async () => {
     const { workspace, member } = await createTestTeam(server);
     const client = await subscribeToEvents(await startTestHub(server), member, workspace);
-    await updateSession(member, { expiresAt: new Date(0) });
+    await updateTestSession(server, member, { expiresAt: new Date(0) });
 
     runHeartbeat();
 
     expect(await client.waitForClose()).toBe(4401);
   });
 
-  it('is dropped when a megabyte of events waits to be sent', async () => {
+  it('is terminated when its send buffer exceeds 1 MB', async () => {
     const { workspace, admin, member } = await createTestTeam(server);
     const hub = await startTestHub(server);
     const [[connection], slowClient] = await Promise.all([

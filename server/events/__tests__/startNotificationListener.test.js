@@ -5,7 +5,7 @@ import { createDatabase } from '../../db/index.js';
 import { startNotificationListener } from '../startNotificationListener.js';
 
 describe('startNotificationListener', () => {
-  it('replaces a connection that has gone silent', async () => {
+  it('replaces an unresponsive connection', async () => {
     const database = await createTestDatabase({ isMigrated: false });
     onTestFinished(database.drop);
     const proxy = await startDatabaseProxy(database.url);
@@ -23,7 +23,7 @@ describe('startNotificationListener', () => {
     await waitUntil(() => onConnect.mock.calls.length > 0);
     onConnect.mockClear();
 
-    proxy.silenceConnections();
+    proxy.dropTraffic();
     await proxy.restoreConnections();
 
     await waitUntil(() => onConnect.mock.calls.length > 0);

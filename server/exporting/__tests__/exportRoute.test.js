@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   addTestMember,
   buildLinksCsv,
+  createTestClassification,
   createTestLink,
   createTestTag,
   createTestTeam,
@@ -27,16 +28,14 @@ async function exportLink(format, fields) {
 
 /** A pinned and locked link of the member, a used and an unused tag, and two classifications. */
 async function createClassifiedLibrary({ admin, member, workspace }) {
-  const sendAsAdmin = (method, path, body) =>
-    requestSuccessfully(server, method, path, { as: admin, body });
-  const workspaceId = workspace.id;
-  const { id } = await sendAsAdmin('POST', '/classifications', { workspaceId, name: 'Team' });
-  await sendAsAdmin('POST', '/classifications', { workspaceId, name: 'Empty' });
+  const { id } = await createTestClassification(server, admin, workspace, { name: 'Team' });
+  await createTestClassification(server, admin, workspace, { name: 'Empty' });
   const tag = await createTestTag(server, admin, workspace, { name: 'Ops', classificationId: id });
   await createTestTag(server, admin, workspace, { name: 'Unused' });
   const link = await createTestLink(server, member, workspace, { tagIds: [tag.id] });
   await server.request('GET', `/go/${link.keyword}`, { as: member });
-  return sendAsAdmin('PATCH', `/links/${link.id}`, { pinned: true, locked: true });
+  const body = { pinned: true, locked: true };
+  return requestSuccessfully(server, 'PATCH', `/links/${link.id}`, { as: admin, body });
 }
 
 describe('GET /workspaces/:id/export', () => {

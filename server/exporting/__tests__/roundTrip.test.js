@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createLinkSchema } from '@hopword/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { formatExportFile } from '../../../test/helpers/importing.js';
 import { planFile } from '../../importing/__tests__/planFile.js';
 import { removeDuplicateNames } from '../../importing/fields/tagList.js';
 import { EXPORT_FORMATS } from '../formats.js';
@@ -42,17 +43,14 @@ const storedLinks = fc
 
 const libraries = fc.uniqueArray(storedLinks, { minLength: 1, selector: (link) => link.keyword });
 
-function formatFile(format, links) {
-  const { formatHeader, formatLinks, footer } = EXPORT_FORMATS[format];
-  const header = formatHeader({ workspace: { name: 'Ops' }, tags: [], classifications: [] });
-  const createdAt = new Date('2024-03-25T18:00:00Z');
-  return header + formatLinks(links.map((link) => ({ ...link, createdAt }))) + footer;
-}
+const addCreationTime = (link) => ({ ...link, createdAt: new Date('2024-03-25T18:00:00Z') });
 
 describe('exporting and importing again', () => {
   it.each(Object.keys(EXPORT_FORMATS))('keeps the content of any link in %s', async (format) => {
     const property = fc.asyncProperty(libraries, async (expectedLinks) => {
-      const { links } = await planFile(formatFile(format, expectedLinks), { format });
+      const content = formatExportFile(format, expectedLinks.map(addCreationTime));
+
+      const { links } = await planFile(content, { format });
 
       expect(links).toMatchObject(expectedLinks);
     });

@@ -53,13 +53,23 @@ describe('POST /workspaces/:id/import', () => {
     expect(links).toMatchObject([{ tagIds, useCount: 312, createdAt: '2023-06-14T08:15:00.000Z' }]);
   });
 
-  it('with dryRun, gives the same report and stores nothing', async () => {
+  it('with dryRun, stores nothing', async () => {
+    const team = await createTestTeam(server);
+
+    const { body } = await sendImport(server, team, readImportFixture('spreadsheet.csv'), {
+      dryRun: true,
+    });
+
+    expect(body.createdCount).toBe(3);
+    expect(await pullLibrary(team)).toMatchObject({ links: [], tags: [] });
+  });
+
+  it('with dryRun, returns the same report', async () => {
     const team = await createTestTeam(server);
     const content = readImportFixture('spreadsheet.csv');
 
     const preview = await sendImport(server, team, content, { dryRun: true });
 
-    expect(await pullLibrary(team)).toMatchObject({ links: [], tags: [] });
     expect((await sendImport(server, team, content, { dryRun: '' })).body).toEqual(preview.body);
   });
 

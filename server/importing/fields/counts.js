@@ -1,10 +1,11 @@
-import { quoteValue, RowError } from '../errors.js';
+import { RowError } from '../errors.js';
+import { quoteValue } from '../formatValues.js';
 
 // Far enough below Number.MAX_SAFE_INTEGER that sums and later visits stay exact.
 const MAX_COUNT = 1e15;
 const MAX_COUNT_LENGTH = 40;
 
-// A count is whole, so a separator before three digits groups thousands, except in `1.000`.
+// A count is an integer, so a separator before three digits groups thousands, except in `1.000`.
 const GROUPED_INTEGER = /^([1-9]\d{0,2}([,.'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,]0+)?$/;
 const PLAIN_INTEGER = /^\+?(\d+)(?:[.,]0+)?$/;
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?e\+?\d+$/i;

@@ -1,7 +1,8 @@
 // A date is rewritten as ISO 8601 before `Date` sees it: `Date` reads 01/02/2024 month first, and
 // a time without an offset in the server's time zone.
 import { collapseWhitespace, timestampField } from '@hopword/core';
-import { quoteValue, RowError } from '../errors.js';
+import { RowError } from '../errors.js';
+import { quoteValue } from '../formatValues.js';
 
 const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);

@@ -1,4 +1,5 @@
-import { quoteValue, RowError } from '../errors.js';
+import { RowError } from '../errors.js';
+import { quoteValue } from '../formatValues.js';
 
 const TRUE_TEXT = /^(?:true|yes|y|x|1)$/i;
 const FALSE_TEXT = /^(?:false|no|n|0)$/i;

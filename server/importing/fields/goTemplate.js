@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '@hopword/core';
-import { quoteValue, RowError } from '../errors.js';
+import { RowError } from '../errors.js';
+import { quoteValue } from '../formatValues.js';
 
 const ACTION = /(\{\{[^{}]*\}\})/;
 // `{{- ` and ` -}}` remove the whitespace beside the action.

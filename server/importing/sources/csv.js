@@ -1,6 +1,6 @@
 import { unescapeFormula } from '../../exporting/csvText.js';
 import { assertWithinLinkLimit } from '../../services/linkLimit.js';
-import { quoteValues } from '../errors.js';
+import { quoteValues } from '../formatValues.js';
 import { splitTagList } from '../fields/tagList.js';
 import { ANNOTATION_COLUMNS } from '../rejectedCsv.js';
 import { findHeader } from './csvHeader.js';

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { createParseError, quoteValues } from '../errors.js';
+import { createParseError } from '../errors.js';
+import { quoteValues } from '../formatValues.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 64 * 1024;

@@ -1,7 +1,8 @@
 import { MAX_LINKS_PER_WORKSPACE } from '@hopword/core';
 import { parseJson } from '../../parseJson.js';
 import { assertWithinLinkLimit } from '../../services/linkLimit.js';
-import { createParseError, quoteValues } from '../errors.js';
+import { createParseError } from '../errors.js';
+import { quoteValues } from '../formatValues.js';
 import { JSON_MAPPINGS } from './jsonMappings.js';
 import { createMalformedRow, createSourceRow } from './sourceRow.js';
 

@@ -39,12 +39,12 @@ export function createSourceRow(rowNumber, fields) {
   return row;
 }
 
-/** A row whose fields cannot be told apart. `originalText` goes into the file of rejected rows. */
+/** A row whose fields cannot be parsed. `originalText` goes into the file of rejected rows. */
 export function createMalformedRow(rowNumber, { keyword, originalText, syntaxError }) {
   return { ...createSourceRow(rowNumber, { keyword }), originalText, syntaxError };
 }
 
-/** Maps a `visibility` value, such as Slash's `PRIVATE`, onto the common row's flags. */
+/** Whether `visibility` is private or unlisted in any letter case, such as Slash's `PRIVATE`. */
 export function isRestrictedVisibility(visibility) {
   return /^(?:private|unlisted)$/i.test(convertToText(visibility));
 }

@@ -3,8 +3,10 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   addTestMember,
+  createTestLink,
   createTestUser,
   createTestWorkspace,
+  pullPage,
   startTestServer,
 } from '../../../test/helpers/index.js';
 import { memberships, users, workspaces } from '../../db/schema/index.js';
@@ -23,17 +25,6 @@ beforeEach(async () => {
   admin = { ...owner, membershipId: workspace.membershipId };
 });
 
-async function createLink(user) {
-  const body = { workspaceId: workspace.id, keyword: 'wiki', url: 'docs.example.test' };
-  return (await server.request('POST', '/links', { as: user, body })).body;
-}
-
-async function pullChanges(user, cursor) {
-  const query = new URLSearchParams(cursor && { since: cursor });
-  return (await server.request('GET', `/workspaces/${workspace.id}/links?${query}`, { as: user }))
-    .body;
-}
-
 function deleteAccount(user) {
   return server.request('DELETE', '/me', { as: user });
 }
@@ -49,12 +40,14 @@ describe('PATCH /me', () => {
   });
 
   it("syncs the new name on the user's links", async () => {
-    await createLink(admin);
-    const { cursor } = await pullChanges(admin);
+    await createTestLink(server, admin, workspace, { keyword: 'wiki' });
+    const { cursor } = await pullPage(server, admin, workspace);
 
     await server.request('PATCH', '/me', { as: admin, body: { displayName: 'Ada Okafor' } });
 
-    expect((await pullChanges(admin, cursor)).links).toMatchObject([{ creatorName: 'Ada Okafor' }]);
+    expect((await pullPage(server, admin, workspace, cursor)).links).toMatchObject([
+      { creatorName: 'Ada Okafor' },
+    ]);
   });
 });
 
@@ -77,14 +70,14 @@ describe('DELETE /me', () => {
 
   it('leaves the team the links and their use counts, without a creator', async () => {
     const member = await addTestMember(server, workspace);
-    const link = await createLink(member);
+    const link = await createTestLink(server, member, workspace, { keyword: 'wiki' });
     const visit = { id: randomUUID(), visitedAt: new Date(), source: 'app' };
     await server.request('POST', `/links/${link.id}/visits`, { as: member, body: visit });
-    const { cursor } = await pullChanges(admin);
+    const { cursor } = await pullPage(server, admin, workspace);
 
     await deleteAccount(member);
 
-    expect((await pullChanges(admin, cursor)).links).toMatchObject([
+    expect((await pullPage(server, admin, workspace, cursor)).links).toMatchObject([
       { keyword: 'wiki', creatorId: null, creatorName: null, useCount: 1 },
     ]);
   });
@@ -101,7 +94,7 @@ describe('DELETE /me', () => {
   });
 
   it('deletes a workspace that has no other active member', async () => {
-    await createLink(admin);
+    await createTestLink(server, admin, workspace, { keyword: 'wiki' });
     await addTestMember(server, workspace, { status: 'pending' });
 
     await deleteAccount(admin);
@@ -114,7 +107,7 @@ describe('DELETE /me', () => {
 
     await deleteAccount(admin);
 
-    expect((await pullChanges(otherAdmin)).workspace.ownerId).toBe(otherAdmin.id);
+    expect((await pullPage(server, otherAdmin, workspace)).workspace.ownerId).toBe(otherAdmin.id);
   });
 
   it('passes on the ownership of a workspace that the owner has left', async () => {
@@ -123,7 +116,7 @@ describe('DELETE /me', () => {
 
     await deleteAccount(admin);
 
-    expect((await pullChanges(otherAdmin)).workspace.ownerId).toBe(otherAdmin.id);
+    expect((await pullPage(server, otherAdmin, workspace)).workspace.ownerId).toBe(otherAdmin.id);
   });
 
   it('refuses one of the two last admins who delete their accounts at once', async () => {

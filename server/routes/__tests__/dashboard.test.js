@@ -30,18 +30,18 @@ afterEach(async () => {
   await rm(buildDirectory, { recursive: true, force: true });
 });
 
-function getPath(urlPath) {
+function requestPath(urlPath) {
   return sendRequest(`http://${LOOPBACK_HOST}:${httpServer.address().port}`, 'GET', urlPath);
 }
 
-it.each(['/', '/app'])('leads from %s to /app/', async (urlPath) => {
-  expect((await getPath(urlPath)).headers.get('Location')).toBe('/app/');
+it.each(['/', '/app'])('redirects %s to /app/', async (urlPath) => {
+  expect((await requestPath(urlPath)).headers.get('Location')).toBe('/app/');
 });
 
 it.each(['/app/', '/app/links/1', '/app/join?email=bo%40example.test'])(
   'serves the page, for revalidation, at %s',
   async (urlPath) => {
-    const { body, headers } = await getPath(urlPath);
+    const { body, headers } = await requestPath(urlPath);
 
     expect([body, headers.get('Cache-Control')]).toEqual([INDEX_HTML, 'no-cache']);
   },
@@ -51,17 +51,17 @@ it.each([
   ['/app/assets/index-1a2b.js', 'public, max-age=31536000, immutable'],
   ['/app/favicon.svg', 'public, max-age=0'],
 ])('serves %s with Cache-Control: %s', async (urlPath, expectedHeader) => {
-  expect((await getPath(urlPath)).headers.get('Cache-Control')).toBe(expectedHeader);
+  expect((await requestPath(urlPath)).headers.get('Cache-Control')).toBe(expectedHeader);
 });
 
 it('answers a missing asset with 404 and not with the page', async () => {
-  expect((await getPath('/app/assets/index-0000.js')).status).toBe(404);
+  expect((await requestPath('/app/assets/index-0000.js')).status).toBe(404);
 });
 
-it('says how to build a dashboard that is missing', async () => {
+it('returns 503 with the build command when the build is missing', async () => {
   await rm(buildDirectory, { recursive: true });
 
-  const { status, body } = await getPath('/app/');
+  const { status, body } = await requestPath('/app/');
 
   expect(status).toBe(503);
   expect(body).toContain('npm run build');

@@ -146,7 +146,7 @@ describe('an invitation', () => {
     expect((await confirmRegistration(email)).status).toBe(400);
   });
 
-  it('brings back a removed admin in the new role', async () => {
+  it('gives a removed admin a new membership with the invited role', async () => {
     const user = await addTestMember(server, workspace, { role: 'admin', status: 'removed' });
     const { body } = await inviteMember(user.email, 'member');
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createTestLink,
-  createTestTeam,
+  createTestTeamWithLink,
   deleteTestLink,
   pullPage,
   sendRawRequest,
@@ -17,15 +17,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function createTeamWithLink(fields) {
-  const team = await createTestTeam(server);
-  const link = await createTestLink(server, team.admin, team.workspace, {
-    keyword: 'wiki',
-    ...fields,
-  });
-  return { ...team, link };
-}
-
 function patchLink(user, link, changes) {
   const body = { updatedAt: link.updatedAt, ...changes };
   return server.request('PATCH', `/links/${link.id}`, { as: user, body });
@@ -33,7 +24,10 @@ function patchLink(user, link, changes) {
 
 describe('PATCH /links/:id', () => {
   it('changes only the given fields, the revision and updatedAt', async () => {
-    const { admin, link } = await createTeamWithLink({ description: 'Old', newTagNames: ['HR'] });
+    const { admin, link } = await createTestTeamWithLink(server, {
+      description: 'Old',
+      newTagNames: ['HR'],
+    });
 
     const { body } = await patchLink(admin, link, { title: 'Wiki', description: null });
 
@@ -48,7 +42,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('raises updatedAt even when the clock is behind it', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
     const updatedAt = new Date('2999-01-01T00:00:00.000Z');
     await server.db.update(links).set({ updatedAt }).where(eq(links.id, link.id));
 
@@ -58,7 +52,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('requires updatedAt for a change of content', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
 
     const { body } = await patchLink(admin, { id: link.id }, { title: 'Wiki' });
 
@@ -66,7 +60,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('accepts exactly one of several concurrent edits of one version', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
 
     const responses = await Promise.all(
       ['A', 'B', 'C'].map((title) => patchLink(admin, link, { title })),
@@ -77,7 +71,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('returns the unchanged link for a retry with a stale updatedAt', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
     const changes = { keyword: 'docs', keepAlias: true, tagIds: [], newTagNames: ['HR'] };
     const first = await patchLink(admin, link, changes);
 
@@ -88,7 +82,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('creates no tag when the edit is refused', async () => {
-    const { workspace, admin, link } = await createTeamWithLink();
+    const { workspace, admin, link } = await createTestTeamWithLink(server);
     await patchLink(admin, link, { title: 'Wiki' });
 
     const { status } = await patchLink(admin, link, { newTagNames: ['HR'] });
@@ -98,7 +92,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it("returns 409 for another link's keyword", async () => {
-    const { workspace, admin, link } = await createTeamWithLink();
+    const { workspace, admin, link } = await createTestTeamWithLink(server);
     const otherLink = await createTestLink(server, admin, workspace);
 
     const { body } = await patchLink(admin, link, { keyword: otherLink.keyword });
@@ -110,7 +104,7 @@ describe('PATCH /links/:id', () => {
   });
 
   it('returns 404 for a deleted link', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
     await deleteTestLink(server, admin, link);
 
     expect((await patchLink(admin, link, { pinned: true })).status).toBe(404);
@@ -121,7 +115,7 @@ describe('PATCH /links/:id', () => {
     ['url', { keyword: 'target' }],
     ['urlTemplate', { urlTemplate: 'go/wiki/{*}' }],
   ])('reports an alias cycle on %s for %o', async (field, changes) => {
-    const { admin, link } = await createTeamWithLink({ url: 'go/target' });
+    const { admin, link } = await createTestTeamWithLink(server, { url: 'go/target' });
 
     const { body } = await patchLink(admin, link, changes);
 
@@ -131,14 +125,14 @@ describe('PATCH /links/:id', () => {
 
 describe('PATCH /links/:id with tags', () => {
   it('replaces the tags with tagIds, in their order', async () => {
-    const { admin, link } = await createTeamWithLink({ newTagNames: ['A', 'B', 'C'] });
+    const { admin, link } = await createTestTeamWithLink(server, { newTagNames: ['A', 'B', 'C'] });
     const tagIds = [link.tagIds[2], link.tagIds[0]];
 
     expect((await patchLink(admin, link, { tagIds })).body.tagIds).toEqual(tagIds);
   });
 
   it('adds newTagNames to the current tags when tagIds is absent', async () => {
-    const { admin, link } = await createTeamWithLink({ newTagNames: ['A'] });
+    const { admin, link } = await createTestTeamWithLink(server, { newTagNames: ['A'] });
 
     const { body } = await patchLink(admin, link, { newTagNames: ['a', 'B'] });
 
@@ -146,7 +140,9 @@ describe('PATCH /links/:id with tags', () => {
   });
 
   it('refuses an eleventh tag', async () => {
-    const { admin, link } = await createTeamWithLink({ newTagNames: [...'0123456789'] });
+    const { admin, link } = await createTestTeamWithLink(server, {
+      newTagNames: [...'0123456789'],
+    });
 
     const { body } = await patchLink(admin, link, { newTagNames: ['Eleventh'] });
 
@@ -156,7 +152,7 @@ describe('PATCH /links/:id with tags', () => {
 
 describe('PATCH /links/:id with a new keyword', () => {
   it('keeps the old keyword working with keepAlias', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
 
     await patchLink(admin, link, { keyword: 'docs', keepAlias: true });
 
@@ -165,7 +161,7 @@ describe('PATCH /links/:id with a new keyword', () => {
   });
 
   it('frees the old keyword without keepAlias', async () => {
-    const { admin, link } = await createTeamWithLink();
+    const { admin, link } = await createTestTeamWithLink(server);
 
     await patchLink(admin, link, { keyword: 'docs' });
 

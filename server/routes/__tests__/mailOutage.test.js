@@ -51,7 +51,7 @@ it('answers a resend with mail_unavailable', async () => {
   expect(body.error.code).toBe('mail_unavailable');
 });
 
-it('resends the invitation once the mail server is back', async () => {
+it('resends the invitation after the mail server recovers', async () => {
   const { body: invitation } = await inviteMember();
   const smtpServer = await startSmtpServer({ port: server.smtpServer.port });
   onTestFinished(smtpServer.close);

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   addTestMember,
   createTestExtensionToken,
+  createTestLink,
   createTestUser,
   createTestWorkspace,
   startTestServer,
@@ -92,8 +93,7 @@ it("ends a removed member's extension tokens for that workspace only", async () 
 
 it("keeps a removed member's links", async () => {
   const member = await addTestMember(server, workspace);
-  const body = { workspaceId: workspace.id, keyword: 'wiki', url: 'docs.example.test' };
-  const { body: link } = await server.request('POST', '/links', { as: member, body });
+  const link = await createTestLink(server, member, workspace, { keyword: 'wiki' });
 
   await removeMember(admin, member);
 

@@ -8,7 +8,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-function search(path, q, as) {
+function sendSearch(path, q, as) {
   return server.request('GET', `${path}?${new URLSearchParams({ q })}`, { as });
 }
 
@@ -31,7 +31,7 @@ describe('GET /search', () => {
     ['a\r\nb', '/go/a%0D%0Ab'],
     ['', '/go/'],
   ])('redirects %j to %s', async (q, expectedLocation) => {
-    expect((await search('/search', q)).headers.get('Location')).toBe(expectedLocation);
+    expect((await sendSearch('/search', q)).headers.get('Location')).toBe(expectedLocation);
   });
 });
 
@@ -47,7 +47,7 @@ describe('GET /search/suggestions', () => {
   it('returns the query, keywords, titles and URLs', async () => {
     const { member } = await createTeamWithUseCounts({ 'on-call': 0 });
 
-    const { headers, body } = await search('/search/suggestions', 'go/OnC', member);
+    const { headers, body } = await sendSearch('/search/suggestions', 'go/OnC', member);
 
     expect(headers.get('Content-Type')).toContain('application/x-suggestions+json');
     expect(body).toEqual(['go/OnC', ['on-call'], ['Docs'], [`${server.url}/go/on-call`]]);
@@ -61,7 +61,7 @@ describe('GET /search/suggestions', () => {
       jira: 3,
     });
 
-    const { body } = await search('/search/suggestions', 'wiki', member);
+    const { body } = await sendSearch('/search/suggestions', 'wiki', member);
 
     expect(body[1]).toEqual(['wiki', 'wiki/hr', 'wiki/eng']);
   });
@@ -69,7 +69,7 @@ describe('GET /search/suggestions', () => {
   it.each(['', '%', 'w\\', 'w\0'])('suggests nothing for %j', async (q) => {
     const { member } = await createTeamWithUseCounts({ wiki: 0 });
 
-    expect((await search('/search/suggestions', q, member)).body).toEqual([q, [], [], []]);
+    expect((await sendSearch('/search/suggestions', q, member)).body).toEqual([q, [], [], []]);
   });
 
   it('suggests nothing to a caller who is signed out or in another workspace', async () => {
@@ -77,7 +77,12 @@ describe('GET /search/suggestions', () => {
     const { member: outsider } = await createTestTeam(server);
 
     for (const caller of [undefined, { accessToken: 'unknown' }, outsider]) {
-      expect((await search('/search/suggestions', 'wi', caller)).body).toEqual(['wi', [], [], []]);
+      expect((await sendSearch('/search/suggestions', 'wi', caller)).body).toEqual([
+        'wi',
+        [],
+        [],
+        [],
+      ]);
     }
   });
 });

@@ -7,6 +7,7 @@ import {
   generateEmail,
   getEmailedCode,
   getLastEmail,
+  isSignedIn,
   startTestServer,
 } from '../../../test/helpers/index.js';
 import { signIn } from '../../services/login.js';
@@ -23,10 +24,6 @@ afterAll(() => server.close());
 
 function logIn(email, password) {
   return server.request('POST', '/auth/login', { body: { email, password } });
-}
-
-async function isSignedIn(session) {
-  return (await server.request('GET', '/me', { as: session })).status === 200;
 }
 
 function changePassword(user, currentPassword = PASSWORD) {
@@ -51,10 +48,10 @@ describe('POST /auth/login', () => {
     const { body } = await logIn(user.email, PASSWORD);
 
     expect(body).toMatchObject({ refreshToken: expect.any(String), user: { id: user.id } });
-    expect(await isSignedIn(body)).toBe(true);
+    expect(await isSignedIn(server, body)).toBe(true);
   });
 
-  it('answers alike for a wrong password, no password and no account', async () => {
+  it('returns the same response for a wrong password, no password and no account', async () => {
     const user = await createTestUser(server, { password: PASSWORD });
     const ssoUser = await createTestUser(server);
 
@@ -99,11 +96,9 @@ describe('POST /me/password', () => {
 
     await changePassword(user);
 
-    expect(await Promise.all([user, tablet, browser].map(isSignedIn))).toEqual([
-      true,
-      false,
-      false,
-    ]);
+    expect(await isSignedIn(server, user)).toBe(true);
+    expect(await isSignedIn(server, tablet)).toBe(false);
+    expect(await isSignedIn(server, browser)).toBe(false);
   });
 
   it("keeps the extension token of the caller's phone", async () => {
@@ -115,7 +110,7 @@ describe('POST /me/password', () => {
 
     await changePassword(user);
 
-    expect(await isSignedIn(extension)).toBe(true);
+    expect(await isSignedIn(server, extension)).toBe(true);
   });
 
   it('reports a wrong current password on its field', async () => {
@@ -143,7 +138,8 @@ describe('password reset', () => {
 
     const { body } = await resetPassword(user);
 
-    expect(await Promise.all([user, body].map(isSignedIn))).toEqual([false, true]);
+    expect(await isSignedIn(server, user)).toBe(false);
+    expect(await isSignedIn(server, body)).toBe(true);
   });
 
   it('accepts a code once', async () => {
@@ -161,7 +157,7 @@ describe('password reset', () => {
     expect((await confirmReset(email)).status).toBe(400);
   });
 
-  it('tells only the mailbox that an address has no account', async () => {
+  it('reports only by email that an address has no account', async () => {
     const email = generateEmail();
 
     const { status } = await server.request('POST', '/auth/password-reset', { body: { email } });

@@ -11,8 +11,8 @@ import { rateLimits } from '../../db/schema/index.js';
 import { createRateLimiter, RATE_LIMITS } from '../../services/rateLimiter.js';
 
 // Documentation addresses, which appear only in X-Forwarded-For.
-const OFFICE_IP = '192.0.2.1';
-const HOME_IP = '198.51.100.1';
+const CLIENT_IP = '192.0.2.1';
+const OTHER_CLIENT_IP = '198.51.100.1';
 
 let server;
 beforeAll(async () => {
@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 function logIn({
-  ip = OFFICE_IP,
+  ip = CLIENT_IP,
   target = server,
   email = user.email,
   password = user.password,
@@ -56,7 +56,7 @@ function exhaustLimit(limitName, key, { remainingPoints = 0 } = {}) {
 }
 
 describe('login', () => {
-  it('checks only ten of many parallel guesses', async () => {
+  it('verifies only 10 of 15 parallel attempts', async () => {
     expect(await failLogins(15)).toEqual({ 401: 10, 429: 5 });
   });
 
@@ -64,7 +64,7 @@ describe('login', () => {
     expect(await failLogins(15, { email: generateEmail() })).toEqual({ 401: 10, 429: 5 });
   });
 
-  it('says when to retry', async () => {
+  it('sends Retry-After with the remaining seconds', async () => {
     await failLogins(10);
 
     const { headers, body } = await logIn();
@@ -83,17 +83,17 @@ describe('login', () => {
   it('does not let one network lock the owner out', async () => {
     await failLogins(40);
 
-    expect((await logIn({ ip: HOME_IP })).status).toBe(200);
+    expect((await logIn({ ip: OTHER_CLIENT_IP })).status).toBe(200);
   });
 
-  it('limits guesses at one account from many networks', async () => {
+  it('limits attempts on one account from many networks', async () => {
     for (const index of [1, 2, 3]) await failLogins(10, { ip: `203.0.113.${index}` });
 
-    expect(await failLogins(1, { ip: HOME_IP })).toEqual({ 429: 1 });
+    expect(await failLogins(1, { ip: OTHER_CLIENT_IP })).toEqual({ 429: 1 });
   });
 
-  it("does not count successful logins against an office's limit", async () => {
-    await exhaustLimit('loginByNetwork', OFFICE_IP, { remainingPoints: 1 });
+  it("does not count successful logins against a network's limit", async () => {
+    await exhaustLimit('loginByNetwork', CLIENT_IP, { remainingPoints: 1 });
 
     expect([(await logIn()).status, (await logIn()).status]).toEqual([200, 200]);
   });
@@ -108,7 +108,7 @@ describe('login', () => {
   it("takes the address that the proxy appended, not the client's claim", async () => {
     await failLogins(10);
 
-    expect((await logIn({ ip: `${HOME_IP}, ${OFFICE_IP}` })).status).toBe(429);
+    expect((await logIn({ ip: `${OTHER_CLIENT_IP}, ${CLIENT_IP}` })).status).toBe(429);
   });
 
   it('ignores X-Forwarded-For when TRUST_PROXY is 0', async () => {
@@ -116,7 +116,7 @@ describe('login', () => {
     onTestFinished(target.close);
     await failLogins(10, { target });
 
-    expect((await logIn({ target, ip: HOME_IP })).status).toBe(429);
+    expect((await logIn({ target, ip: OTHER_CLIENT_IP })).status).toBe(429);
   });
 
   it('shares its count with another process', async () => {
@@ -161,12 +161,12 @@ it.each([
   ['codeAttemptByNetwork', 'POST', '/auth/sso/confirm'],
   ['ssoStartByNetwork', 'GET', '/auth/sso/start'],
 ])('applies %s to %s %s', async (limitName, method, path) => {
-  await exhaustLimit(limitName, OFFICE_IP);
+  await exhaustLimit(limitName, CLIENT_IP);
   const body = method === 'POST' ? { email: user.email, password: user.password } : undefined;
 
   const { status } = await server.request(method, path, {
     body,
-    headers: { 'X-Forwarded-For': OFFICE_IP },
+    headers: { 'X-Forwarded-For': CLIENT_IP },
   });
 
   expect(status).toBe(429);

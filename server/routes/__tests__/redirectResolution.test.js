@@ -90,13 +90,13 @@ describe.each(['/go', '/w/:slug'])('GET %s/*', (route) => {
     ['New/Page.?a=1', 'new%2Fpage'],
     ['%zz', '%25zz'],
     ['%00', '%00'],
-  ])('leads from the unknown %s to Create with %s', async (goPath, keyword) => {
+  ])('redirects the unknown %s to Create with %s', async (goPath, keyword) => {
     const location = `/app/create?keyword=${keyword}&workspace=${team.workspace.slug}`;
 
     expect(await openGoPath(goPath)).toMatchObject({ status: 302, headers: { location } });
   });
 
-  it('leads to the library without a keyword', async () => {
+  it('redirects to the library without a keyword', async () => {
     expect((await openGoPath('')).headers.location).toBe(`/app/?workspace=${team.workspace.slug}`);
   });
 

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createTestCookieSession,
@@ -6,15 +5,15 @@ import {
   createTestLink,
   createTestSession,
   createTestTeam,
+  createTestTeamWithLink,
   createTestUser,
   createTestWorkspace,
   deleteTestLink,
   getTestLink,
   sendRawRequest,
   startTestServer,
+  updateTestSession,
 } from '../../../test/helpers/index.js';
-import { sessions } from '../../db/schema/index.js';
-import { selectWorkspace } from '../../services/sessions.js';
 
 let server;
 
@@ -24,9 +23,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function createTeamWithWiki() {
-  const team = await createTestTeam(server);
-  const link = await createTestLink(server, team.admin, team.workspace, { keyword: 'wiki' });
-  return { ...team, link, sharePath: `/w/${team.workspace.slug}/wiki` };
+  const team = await createTestTeamWithLink(server);
+  return { ...team, sharePath: `/w/${team.workspace.slug}/wiki` };
 }
 
 async function getLocation(path, as) {
@@ -34,7 +32,7 @@ async function getLocation(path, as) {
 }
 
 describe('a redirect', () => {
-  it('has no body, is not cached and hides the referrer', async () => {
+  it('has no body, is not cached and suppresses the referrer', async () => {
     const { member, sharePath } = await createTeamWithWiki();
 
     expect(await sendRawRequest(server, sharePath, { as: member })).toMatchObject({
@@ -47,10 +45,7 @@ describe('a redirect', () => {
   it('accepts and renews the session cookie', async () => {
     const { member, link, sharePath } = await createTeamWithWiki();
     const session = await createTestCookieSession(server, member);
-    await server.db
-      .update(sessions)
-      .set({ lastUsedAt: new Date(0) })
-      .where(eq(sessions.id, session.sessionId));
+    await updateTestSession(server, session, { lastUsedAt: new Date(0) });
 
     const { headers } = await sendRawRequest(server, sharePath, { as: session });
 
@@ -130,11 +125,10 @@ describe('the workspace of /go/', () => {
     await createTestWorkspace(server, member);
     const otherSession = await createTestSession(server, member);
 
-    await selectWorkspace(
-      server.db,
-      { userId: member.id, sessionId: member.sessionId },
-      workspace.id,
-    );
+    await server.request('PUT', '/me/workspace', {
+      as: member,
+      body: { workspaceId: workspace.id },
+    });
 
     expect(await getLocation('/go/wiki', member)).toBe(link.url);
     expect(await getLocation('/go/wiki', otherSession)).toBe(PICKER_PATH);

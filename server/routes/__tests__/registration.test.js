@@ -15,12 +15,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-function register(email) {
+function requestRegistration(email) {
   return server.request('POST', '/auth/register', { body: { email } });
 }
 
 async function requestCode(email = generateEmail()) {
-  await register(email);
+  await requestRegistration(email);
   return { email, code: getEmailedCode(server, email) };
 }
 
@@ -37,11 +37,11 @@ function sendWrongCodes({ email, code }, attemptCount) {
 }
 
 describe('POST /auth/register', () => {
-  it('answers alike for a new, a registered and a disallowed address', async () => {
+  it('returns the same response for a new, a registered and a disallowed address', async () => {
     const user = await createTestUser(server);
 
     const responses = await Promise.all(
-      [generateEmail(), user.email, generateEmail('other.example.test')].map(register),
+      [generateEmail(), user.email, generateEmail('other.example.test')].map(requestRegistration),
     );
 
     expect(responses.map(({ status, body }) => [status, body])).toEqual(Array(3).fill([202, {}]));
@@ -50,7 +50,7 @@ describe('POST /auth/register', () => {
   it('mails no code to an address that has an account', async () => {
     const { email } = await createTestUser(server);
 
-    await register(email);
+    await requestRegistration(email);
 
     expect(getLastEmail(server, email).subject).toBe('You already have a Hopword account');
   });

@@ -5,7 +5,9 @@ import {
   createTestSession,
   createTestUser,
   createTestWorkspace,
+  isSignedIn,
   startTestServer,
+  updateTestSession,
 } from '../../../test/helpers/index.js';
 import { sessions } from '../../db/schema/index.js';
 
@@ -17,16 +19,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function isSignedIn(session) {
-  return (await server.request('GET', '/me', { as: session })).status === 200;
-}
-
 function refreshTokens({ refreshToken }) {
   return server.request('POST', '/auth/refresh', { body: { refreshToken } });
-}
-
-function updateSession({ sessionId }, columns) {
-  return server.db.update(sessions).set(columns).where(eq(sessions.id, sessionId));
 }
 
 async function getSessionRow({ sessionId }) {
@@ -53,7 +47,7 @@ describe('access tokens', () => {
 
   it('are refused once expired', async () => {
     const user = await createTestUser(server);
-    await updateSession(user, { tokenExpiresAt: PAST });
+    await updateTestSession(server, user, { tokenExpiresAt: PAST });
 
     const { status, body } = await server.request('GET', '/me', { as: user });
 
@@ -63,7 +57,7 @@ describe('access tokens', () => {
   it('are not interchangeable with refresh tokens', async () => {
     const user = await createTestUser(server);
 
-    expect(await isSignedIn({ accessToken: user.refreshToken })).toBe(false);
+    expect(await isSignedIn(server, { accessToken: user.refreshToken })).toBe(false);
     expect((await refreshTokens({ refreshToken: user.accessToken })).status).toBe(401);
   });
 });
@@ -75,7 +69,8 @@ describe('POST /auth/refresh', () => {
     const { body } = await refreshTokens(user);
 
     expect(body.refreshToken).not.toBe(user.refreshToken);
-    expect(await Promise.all([user, body].map(isSignedIn))).toEqual([false, true]);
+    expect(await isSignedIn(server, user)).toBe(false);
+    expect(await isSignedIn(server, body)).toBe(true);
   });
 
   it('gives parallel requests the same working pair', async () => {
@@ -84,22 +79,26 @@ describe('POST /auth/refresh', () => {
     const [first, second] = await Promise.all([refreshTokens(user), refreshTokens(user)]);
 
     expect(second.body).toEqual(first.body);
-    expect(await isSignedIn(first.body)).toBe(true);
+    expect(await isSignedIn(server, first.body)).toBe(true);
   });
 
   it('repeats a lost response, however late, while its pair is unused', async () => {
     const user = await createTestUser(server);
     await refreshTokens(user);
-    await updateSession(user, { rotatedAt: PAST, lastUsedAt: PAST, tokenExpiresAt: PAST });
+    await updateTestSession(server, user, {
+      rotatedAt: PAST,
+      lastUsedAt: PAST,
+      tokenExpiresAt: PAST,
+    });
 
-    expect(await isSignedIn((await refreshTokens(user)).body)).toBe(true);
+    expect(await isSignedIn(server, (await refreshTokens(user)).body)).toBe(true);
   });
 
   it('refuses a replaced token after the grace period, once the new pair was used', async () => {
     const user = await createTestUser(server);
     const { body } = await refreshTokens(user);
     const rotatedAt = new Date(Date.now() - 2 * 60_000);
-    await updateSession(user, { rotatedAt, lastUsedAt: rotatedAt });
+    await updateTestSession(server, user, { rotatedAt, lastUsedAt: rotatedAt });
     await server.request('GET', '/me', { as: body });
 
     expect((await refreshTokens(user)).status).toBe(401);
@@ -114,7 +113,7 @@ describe('POST /auth/refresh', () => {
 
   it('refuses an expired session', async () => {
     const user = await createTestUser(server);
-    await updateSession(user, { expiresAt: PAST });
+    await updateTestSession(server, user, { expiresAt: PAST });
 
     expect((await refreshTokens(user)).status).toBe(401);
   });
@@ -137,7 +136,7 @@ describe('POST /auth/logout', () => {
 
     await server.request('POST', '/auth/logout', { as: user });
 
-    expect(await isSignedIn(user)).toBe(false);
+    expect(await isSignedIn(server, user)).toBe(false);
     expect((await refreshTokens(user)).status).toBe(401);
   });
 
@@ -147,16 +146,16 @@ describe('POST /auth/logout', () => {
 
     await server.request('POST', '/auth/logout', { as: user });
 
-    expect(await isSignedIn(tablet)).toBe(true);
+    expect(await isSignedIn(server, tablet)).toBe(true);
   });
 });
 
 describe('/me/sessions', () => {
   it("lists the user's unexpired sessions and marks the current one", async () => {
     const user = await createTestUser(server);
-    await updateSession(await createTestSession(server, user), { expiresAt: PAST });
+    await updateTestSession(server, await createTestSession(server, user), { expiresAt: PAST });
     const tablet = await createTestSession(server, user, { deviceName: 'iPad' });
-    await updateSession(tablet, { lastUsedAt: PAST });
+    await updateTestSession(server, tablet, { lastUsedAt: PAST });
 
     expect(await listSessions(user)).toEqual([
       expect.objectContaining({ id: user.sessionId, isCurrent: true }),
@@ -177,7 +176,8 @@ describe('/me/sessions', () => {
 
     await server.request('DELETE', `/me/sessions/${tablet.sessionId}`, { as: user });
 
-    expect(await Promise.all([user, tablet].map(isSignedIn))).toEqual([true, false]);
+    expect(await isSignedIn(server, user)).toBe(true);
+    expect(await isSignedIn(server, tablet)).toBe(false);
   });
 });
 
@@ -203,7 +203,7 @@ describe('extension tokens', () => {
 
     await refreshTokens(user);
 
-    expect(await isSignedIn(extension)).toBe(true);
+    expect(await isSignedIn(server, extension)).toBe(true);
   });
 
   it('end when their phone signs out', async () => {
@@ -212,7 +212,7 @@ describe('extension tokens', () => {
 
     await server.request('POST', '/auth/logout', { as: user });
 
-    expect(await isSignedIn(extension)).toBe(false);
+    expect(await isSignedIn(server, extension)).toBe(false);
   });
 
   it('outlive the dashboard session that issued them', async () => {
@@ -222,7 +222,8 @@ describe('extension tokens', () => {
 
     await server.request('POST', '/auth/logout', { as: browser });
 
-    expect(await Promise.all([browser, extension].map(isSignedIn))).toEqual([false, true]);
+    expect(await isSignedIn(server, browser)).toBe(false);
+    expect(await isSignedIn(server, extension)).toBe(true);
   });
 
   it('end alone when revoked', async () => {
@@ -231,6 +232,7 @@ describe('extension tokens', () => {
 
     await server.request('DELETE', `/me/sessions/${extension.id}`, { as: user });
 
-    expect(await Promise.all([user, extension].map(isSignedIn))).toEqual([true, false]);
+    expect(await isSignedIn(server, user)).toBe(true);
+    expect(await isSignedIn(server, extension)).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-// Single sign-on with a provider that does not vouch for the email address.
+// Single sign-on with a provider that has not verified the email address.
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import {
   addSsoAccount,
@@ -78,7 +78,7 @@ it('refuses the verification token as a sign-in code', async () => {
   expect(status).toBe(400);
 });
 
-it('answers as usual outside SIGNUP_DOMAINS, but mails no code', async () => {
+it('returns 202 outside SIGNUP_DOMAINS, but mails no code', async () => {
   const email = generateEmail('other.example.test');
 
   const { status } = await signIn(addUnverifiedAccount(email));

@@ -12,7 +12,7 @@ import {
 } from '../../../test/helpers/index.js';
 import { waitForBlockedQuery } from '../../../test/helpers/queries.js';
 import { tags } from '../../db/schema/index.js';
-import { findOrCreateByNames } from '../../services/linkTags.js';
+import { resolveTagIds } from '../../services/linkTags.js';
 import { writeLinkFields } from '../../services/linkWrites.js';
 
 const WRITER_COUNT = 5;
@@ -26,7 +26,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 /** A client that knows only what its pulls returned. */
-function createPuller(user, workspace) {
+function createSyncClient(user, workspace) {
   const linksById = new Map();
   let cursor;
   async function pullNextPage() {
@@ -42,7 +42,7 @@ describe('paging', () => {
   it('returns each link once when more than a page share a revision', async () => {
     const { workspace, admin } = await createTestTeam(server);
     await insertTestLinks(server, workspace, { linkCount: 2_100 });
-    const { linksById, pullNextPage } = createPuller(admin, workspace);
+    const { linksById, pullNextPage } = createSyncClient(admin, workspace);
 
     const pages = [await pullNextPage(), await pullNextPage(), await pullNextPage()];
 
@@ -54,7 +54,7 @@ describe('paging', () => {
   it('returns on a later page what changed after an earlier one', async () => {
     const { workspace, admin } = await createTestTeam(server);
     await insertTestLinks(server, workspace, { linkCount: 2_001 });
-    const { pullNextPage } = createPuller(admin, workspace);
+    const { pullNextPage } = createSyncClient(admin, workspace);
     const [link] = (await pullNextPage()).links;
 
     await deleteTestLink(server, admin, link);
@@ -70,7 +70,7 @@ describe('paging', () => {
 describe('a pull during writes', () => {
   it('misses no row of concurrent writers', async () => {
     const { workspace, admin } = await createTestTeam(server);
-    const { linksById, pullNextPage } = createPuller(admin, workspace);
+    const { linksById, pullNextPage } = createSyncClient(admin, workspace);
     async function runWriter() {
       for (let index = 0; index < LINKS_PER_WRITER; index += 1) {
         const link = await createTestLink(server, admin, workspace, {
@@ -102,7 +102,7 @@ describe('a pull during writes', () => {
   it('misses no row of a transaction that commits late', async () => {
     const { workspace, admin } = await createTestTeam(server);
     const link = await createTestLink(server, admin, workspace);
-    const { linksById, pullNextPage } = createPuller(admin, workspace);
+    const { linksById, pullNextPage } = createSyncClient(admin, workspace);
 
     let laterWrite;
     await server.db.transaction(async (tx) => {
@@ -125,7 +125,7 @@ describe('a pull during writes', () => {
       await tx.execute(sql`lock table ${tags}`);
       pendingPage = pullPage(server, admin, workspace);
       await waitForBlockedQuery(server);
-      await findOrCreateByNames(tx, tags, workspace.id, ['HR']);
+      await resolveTagIds(tx, workspace.id, { newTagNames: ['HR'] });
     });
 
     expect(await pendingPage).toMatchObject({ revision: 0, tags: [] });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
+  createTestClassification,
   createTestLink,
   createTestTag,
   createTestTeam,
@@ -19,11 +20,6 @@ afterAll(() => server.close());
 
 function listTags(user, workspace) {
   return requestSuccessfully(server, 'GET', `/workspaces/${workspace.id}/tags`, { as: user });
-}
-
-function createClassification(admin, workspace) {
-  const body = { workspaceId: workspace.id, name: 'Department' };
-  return requestSuccessfully(server, 'POST', '/classifications', { as: admin, body });
 }
 
 describe.each(['tags', 'classifications'])('/%s', (resource) => {
@@ -110,7 +106,7 @@ describe("a tag's classification", () => {
   it('can be set and cleared', async () => {
     const { workspace, admin } = await createTestTeam(server);
     const { id } = await createTestTag(server, admin, workspace, { name: 'HR' });
-    const classification = await createClassification(admin, workspace);
+    const classification = await createTestClassification(server, admin, workspace);
 
     for (const classificationId of [classification.id, null]) {
       await server.request('PATCH', `/tags/${id}`, { as: admin, body: { classificationId } });
@@ -122,7 +118,11 @@ describe("a tag's classification", () => {
 
   it('must belong to the same workspace', async () => {
     const { workspace, admin } = await createTestTeam(server);
-    const { id } = await createClassification(admin, await createTestWorkspace(server, admin));
+    const { id } = await createTestClassification(
+      server,
+      admin,
+      await createTestWorkspace(server, admin),
+    );
 
     const body = { workspaceId: workspace.id, name: 'HR', classificationId: id };
     const response = await server.request('POST', '/tags', { as: admin, body });
@@ -132,7 +132,7 @@ describe("a tag's classification", () => {
 
   it('becomes null when it is deleted', async () => {
     const { workspace, admin } = await createTestTeam(server);
-    const { id } = await createClassification(admin, workspace);
+    const { id } = await createTestClassification(server, admin, workspace);
     const tag = await createTestTag(server, admin, workspace, { classificationId: id });
 
     await server.request('DELETE', `/classifications/${id}`, { as: admin });

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createTestLink,
   createTestTeam,
+  createTestTeamWithLink,
   createTestUser,
   createTestWorkspace,
   deleteTestLink,
@@ -36,14 +37,9 @@ function listUseCounts(user, workspace, since = '') {
   return requestSuccessfully(server, 'GET', path, { as: user });
 }
 
-async function createTeamWithLink() {
-  const team = await createTestTeam(server);
-  return { ...team, link: await createTestLink(server, team.admin, team.workspace) };
-}
-
 describe('POST /links/:id/visits', () => {
   it('stores the visit with its original time', async () => {
-    const { member, link } = await createTeamWithLink();
+    const { member, link } = await createTestTeamWithLink(server);
     const visit = { id: randomUUID(), visitedAt: '2024-05-01T23:00:00+23:00', source: 'widget' };
 
     const { status } = await postVisit(member, link, visit);
@@ -62,7 +58,7 @@ describe('POST /links/:id/visits', () => {
   });
 
   it('counts a repeated id once, and changes nothing else of the link', async () => {
-    const { member, link } = await createTeamWithLink();
+    const { member, link } = await createTestTeamWithLink(server);
     const id = randomUUID();
 
     await Promise.all([1, 2, 3].map(() => postVisit(member, link, { id })));
@@ -73,7 +69,7 @@ describe('POST /links/:id/visits', () => {
   });
 
   it('clamps a future time to the present', async () => {
-    const { workspace, member, link } = await createTeamWithLink();
+    const { workspace, member, link } = await createTestTeamWithLink(server);
 
     await postVisit(member, link, { visitedAt: '2999-01-01T00:00:00Z' });
 
@@ -84,7 +80,7 @@ describe('POST /links/:id/visits', () => {
   });
 
   it('counts a visit to a deleted link', async () => {
-    const { admin, member, link } = await createTeamWithLink();
+    const { admin, member, link } = await createTestTeamWithLink(server);
     await deleteTestLink(server, admin, link);
 
     await postVisit(member, link);
@@ -94,7 +90,7 @@ describe('POST /links/:id/visits', () => {
   });
 
   it('returns 404 to a non-member', async () => {
-    const { link } = await createTeamWithLink();
+    const { link } = await createTestTeamWithLink(server);
 
     expect((await postVisit(await createTestUser(server), link)).status).toBe(404);
   });
@@ -102,7 +98,7 @@ describe('POST /links/:id/visits', () => {
 
 describe('GET /workspaces/:id/recent-visits', () => {
   it('keeps the newest time when an older visit arrives later', async () => {
-    const { workspace, member, link } = await createTeamWithLink();
+    const { workspace, member, link } = await createTestTeamWithLink(server);
 
     await postVisit(member, link, { visitedAt: '2024-05-02T00:00:00.000Z' });
     await postVisit(member, link, { visitedAt: '2024-05-01T00:00:00.000Z' });
@@ -113,7 +109,7 @@ describe('GET /workspaces/:id/recent-visits', () => {
   });
 
   it("lists only the caller's visits in that workspace", async () => {
-    const { workspace, admin, member, link } = await createTeamWithLink();
+    const { workspace, admin, member, link } = await createTestTeamWithLink(server);
     const otherWorkspace = await createTestWorkspace(server, member);
 
     await postVisit(admin, link);
@@ -142,7 +138,7 @@ describe('GET /workspaces/:id/recent-visits', () => {
 
 describe('GET /workspaces/:id/use-counts', () => {
   async function createOldCounts() {
-    const team = await createTeamWithLink();
+    const team = await createTestTeamWithLink(server);
     const countedLinks = await insertTestLinks(server, team.workspace, {
       linkCount: 2,
       useCount: 7,

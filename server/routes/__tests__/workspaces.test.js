@@ -62,7 +62,7 @@ describe('POST /workspaces', () => {
   it.each([
     ['x', 400],
     ['xy', 201],
-    ['🐇'.repeat(60), 201],
+    [`x${'🐇'.repeat(59)}`, 201],
     ['x'.repeat(61), 400],
   ])('answers the name %j with %i', async (name, expectedStatus) => {
     const { status } = await postWorkspace(await createTestUser(server), { name });

@@ -4,6 +4,7 @@ import {
   createTestDatabase,
   createTestUser,
   generateEmail,
+  updateTestSession,
   waitUntil,
 } from '../../../test/helpers/index.js';
 import { emailCodes, rateLimits, sessions, ssoGrants, ssoRequests } from '../../db/schema/index.js';
@@ -55,7 +56,7 @@ function buildRow(expiresAt) {
 
 async function createSession(expiresAt) {
   const { sessionId } = await createTestUser(database);
-  await database.db.update(sessions).set({ expiresAt }).where(eq(sessions.id, sessionId));
+  await updateTestSession(database, { sessionId }, { expiresAt });
   return sessionId;
 }
 

@@ -28,7 +28,7 @@ describe('parseCount', () => {
     expect(parseCount('2.000', mayHaveThreeDecimals(['2.000', '17']))).toBe(2000);
   });
 
-  it('does not guess 2.000 when every count could have three decimals', () => {
+  it('rejects 2.000 as ambiguous when every count could have three decimals', () => {
     const allowsThreeDecimals = mayHaveThreeDecimals(['2.000', '', '1290.000']);
 
     expect(() => parseCount('2.000', allowsThreeDecimals)).toThrow('could be 2 or 2000 visits');

@@ -56,7 +56,7 @@ describe('parseDate', () => {
     expect(parseDate(text, dateOrder)).toBe(`${expectedDate}T00:00:00.000Z`);
   });
 
-  it('does not guess the order of day and month', () => {
+  it('rejects an ambiguous order of day and month', () => {
     expect(() => parseDate('01/02/2024')).toThrow('“01/02/2024” could be day first or month first');
   });
 

@@ -28,7 +28,7 @@ describe('browser bookmarks', () => {
     expect(rejectedRows).toMatchObject([{ rowNumber: 3, keyword: 'print-page' }]);
   });
 
-  it('cuts a keyword made from the title to 64 characters and reports it', async () => {
+  it('truncates a keyword derived from the title to 64 characters and reports it', async () => {
     const { createdRows } = await planBookmarks(`<DT><A ${HREF}>${'x'.repeat(70)}</A>`);
 
     expect(createdRows).toMatchObject([
