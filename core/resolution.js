@@ -26,7 +26,13 @@ function listCandidates(path) {
     const lookupKey = getLookupKey(keyword);
     if (keyword === '' || lookupKey.length > MAX_KEYWORD_LENGTH) break;
     if (!LOOKUP_KEY_CHARACTERS.test(lookupKey)) break;
-    candidates.unshift({ keyword, lookupKey, remainder: path.slice(rawKeyword.length + 1) });
+    // As in "(see go/wiki/)", punctuation alone after the trailing slash is not a remainder.
+    const suffix = path.slice(rawKeyword.length + 1);
+    candidates.unshift({
+      keyword,
+      lookupKey,
+      remainder: normalizeTypedKeyword(suffix) ? suffix : '',
+    });
   }
   return candidates;
 }
@@ -64,11 +70,14 @@ function appendQueryAndFragment(url, request) {
 export function resolveKeyword(keywordIndex, goPath) {
   let requestedLink;
   let currentPath = goPath;
+  // What Create is offered: for an alias, its own target, without the request's remainder.
+  let targetPath = goPath;
   for (let aliasDepth = 0; aliasDepth <= MAX_ALIAS_DEPTH; aliasDepth += 1) {
     const request = splitUrl(currentPath);
     const match = findMatch(keywordIndex, request.base);
     if (!match) {
-      return { status: 'unknown', keyword: normalizeKeyword(normalizeTypedKeyword(request.base)) };
+      const keyword = normalizeKeyword(normalizeTypedKeyword(splitUrl(targetPath).base));
+      return { status: 'unknown', keyword };
     }
     requestedLink ??= match.link;
     const url = appendQueryAndFragment(applyRemainder(match.link, match.remainder), request);
@@ -76,6 +85,7 @@ export function resolveKeyword(keywordIndex, goPath) {
     if (currentPath === null) {
       return { status: 'found', link: requestedLink, destination: encodeUrl(url) };
     }
+    targetPath = getGoPath(match.link.url) ?? currentPath;
   }
   return { status: 'alias_loop', link: requestedLink };
 }

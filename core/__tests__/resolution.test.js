@@ -38,6 +38,7 @@ describe('resolveKeyword', () => {
     ['wiki/', 'https://docs.example.test/wiki'],
     ['wiki.', 'https://docs.example.test/wiki'],
     ['wiki)', 'https://docs.example.test/wiki'],
+    ['wiki/).', 'https://docs.example.test/wiki'],
     ['wiki%22%3E', 'https://docs.example.test/wiki'],
     ['wiki/Setup', 'https://docs.example.test/wiki/Setup'],
     ['wiki/A%2fb//(c).', 'https://docs.example.test/wiki/A%2fb//(c).'],
@@ -73,6 +74,7 @@ describe('resolveKeyword', () => {
     ['Nope/).', 'nope'],
     ['oncall', 'oncall'],
     ['broken', 'missing'],
+    ['broken/page', 'missing'],
     ['', ''],
   ])('reports go/%s as the unknown keyword "%s"', (goPath, keyword) => {
     expect(resolvePath(goPath)).toEqual({ status: 'unknown', keyword });

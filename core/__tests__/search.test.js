@@ -80,6 +80,10 @@ describe('searchLibrary', () => {
     expect(listKeywords(createSearch(links)('oncall').links)).toEqual(['on-call', 'guide']);
   });
 
+  it('does not match a short typo inside a long keyword', () => {
+    expect(runSearch('torx').links).toEqual([]);
+  });
+
   it('resolves a query that has a path', () => {
     expect(runSearch('jira/OPS-12')).toMatchObject({
       links: [{ keyword: 'jira' }],

@@ -3,6 +3,8 @@ import { compareUseCounts } from '../filters.js';
 import { isValidKeyword } from '../keywords.js';
 
 const MIN_TYPO_LENGTH = 3;
+// A shorter text is within one typo of some part of most keywords: "nope" of "release-notes".
+const MIN_PARTIAL_MATCH_LENGTH = 5;
 const SINGLE_ERROR_RULES = {
   intraSlice: [0, Infinity],
   intraIns: 1,
@@ -38,6 +40,12 @@ export function findSimilarLinks(links, keyword) {
   const getLengthDifference = (link) => Math.abs(link.keyword.length - needle.length);
   return (typoMatcher.filter(keywords, needle) ?? [])
     .map((index) => candidates[index])
+    .filter(
+      (link) =>
+        needle.length >= MIN_PARTIAL_MATCH_LENGTH ||
+        getLengthDifference(link) <= 1 ||
+        link.keyword[0] === needle[0],
+    )
     .sort(
       (first, second) =>
         getLengthDifference(first) - getLengthDifference(second) || compareUseCounts(first, second),
