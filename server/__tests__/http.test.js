@@ -17,6 +17,14 @@ describe('errors', () => {
     });
   });
 
+  it('treats an unknown path from a browser as a keyword', async () => {
+    const { headers } = await server.request('GET', '/wiki/Setup?a=1', {
+      headers: { Accept: 'text/html,*/*;q=0.8' },
+    });
+
+    expect(headers.get('Location')).toBe('/go/wiki/Setup?a=1');
+  });
+
   it('answers malformed JSON with validation_failed', async () => {
     const { status, body } = await server.request('POST', '/auth/login', {
       body: Buffer.from('{"email":'),

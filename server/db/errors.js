@@ -4,8 +4,8 @@ import pg from 'pg';
 const UNIQUE_VIOLATION = '23505';
 
 // Connection failure, read-only standby, idle transaction timeout, authorization failure, missing
-// database, insufficient resources and operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(?:08|25006|25P03|28|3D000|53|57)/;
+// database, insufficient resources, connections not allowed and operator intervention.
+const UNAVAILABLE_SQLSTATE = /^(?:08|25006|25P03|28|3D000|53|55000|57)/;
 
 // pg gives its own connection errors no code.
 const CONNECTION_ERROR_MESSAGE =

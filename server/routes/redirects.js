@@ -35,6 +35,12 @@ function redirectToDashboard(response, page, parameters) {
   sendRedirect(response, `/app/${page}?${new URLSearchParams(parameters)}`);
 }
 
+/** Sends a browser that asks for `/wiki`, which no route matched, to `/go/wiki`. */
+export function redirectBareKeyword(request, response, next) {
+  if (request.method !== 'GET' || request.accepts(['json', 'html']) !== 'html') return next();
+  return sendRedirect(response, `/go${getRawPath(request)}`);
+}
+
 export function createRedirectsRouter(context) {
   const { settings, keywordResolver, recordVisit } = context;
   const router = Router();

@@ -1,4 +1,6 @@
+import pg from 'pg';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { replaceDatabaseName } from '../../dev/database.js';
 import { links } from '../../server/db/schema/index.js';
 import { lockWorkspace } from '../../server/services/access.js';
 import {
@@ -90,4 +92,20 @@ describe.each([
 
     expect(await server.stop()).toEqual({ exitCode: 0, stderr: '' });
   });
+});
+
+it('answers 503 while the database does not allow connections', async () => {
+  const client = new pg.Client(replaceDatabaseName(database.url, 'postgres'));
+  const databaseName = new URL(database.url).pathname.slice(1);
+  await client.connect();
+  await client.query(`alter database ${databaseName} allow_connections false`);
+  await client.query(
+    'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1 and usename = user',
+    [databaseName],
+  );
+  await client.end();
+
+  const { status, body } = await server.request('GET', '/health');
+
+  expect([status, body.error.code]).toEqual([503, 'database_unavailable']);
 });
