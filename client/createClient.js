@@ -1,5 +1,6 @@
 import { createSettings } from './createSettings.js';
 import { createToasts } from './createToasts.js';
+import { rethrowUnexpectedError } from './errors.js';
 import { createAuthentication } from './session/createAuthentication.js';
 import { createSession } from './session/createSession.js';
 import { createJsonStorage } from './utils/createJsonStorage.js';
@@ -36,8 +37,13 @@ export function createClient(platform) {
 
     /** Reconnects and refreshes everything. Call it on foreground and when the network returns. */
     async resumeSync() {
-      const { status, account } = session.store.getState();
-      if (status === 'signedIn') await account.startSync();
+      const { status, account, serverUrl } = session.store.getState();
+      if (status === 'signedIn') {
+        await account.startSync();
+      } else if (status !== 'starting' && serverUrl) {
+        // The result decides whether Sign in shows its offline banner.
+        await session.createServerApi().getAuthOptions().catch(rethrowUnexpectedError);
+      }
     },
 
     pauseSync() {

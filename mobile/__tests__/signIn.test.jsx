@@ -6,6 +6,7 @@ import {
   pressButton,
   renderApp,
   runExternally,
+  setAirplaneMode,
   submitSignIn,
 } from '../jest';
 
@@ -47,6 +48,14 @@ it('shows "Connect to sign in" until the server is reachable', async () => {
   await advanceTime(5_000);
 
   expect(screen.queryByText('Connect to sign in')).toBeNull();
+});
+
+it('shows "Connect to sign in" when the connection drops', async () => {
+  const context = await renderApp({ signedInAs: null });
+
+  await setAirplaneMode(context, true);
+
+  expect(screen.getByText('Connect to sign in')).toBeOnTheScreen();
 });
 
 it('creates an account with the emailed code', async () => {

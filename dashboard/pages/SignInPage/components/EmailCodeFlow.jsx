@@ -35,7 +35,7 @@ function getFlow(mode, auth) {
   };
 }
 
-function ConfirmationStep({ flow, email, onResend, onEmailChange }) {
+function ConfirmationStep({ flow, email, onResend, onEmailChange, onSignIn }) {
   const form = useSchemaForm({
     schema: flow.schema,
     defaultValues: { email, code: '', displayName: '', password: '' },
@@ -76,6 +76,9 @@ function ConfirmationStep({ flow, email, onResend, onEmailChange }) {
         <Button variant="link" onClick={onEmailChange}>
           Go back
         </Button>
+        <Button variant="link" onClick={onSignIn}>
+          Sign in instead
+        </Button>
       </SecondaryActions>
     </StandalonePage>
   );
@@ -97,6 +100,7 @@ export function EmailCodeFlow({
     resendCode,
     clearRecipient,
   } = useEmailCodeRequest({ initialEmail, requestCode: flow.requestCode });
+  const showSignIn = () => onStepChange({ mode: 'signIn', email: form.getValues('email') });
 
   if (recipientEmail) {
     return (
@@ -105,6 +109,7 @@ export function EmailCodeFlow({
         email={recipientEmail}
         onResend={resendCode}
         onEmailChange={clearRecipient}
+        onSignIn={showSignIn}
       />
     );
   }
@@ -125,10 +130,7 @@ export function EmailCodeFlow({
         <SsoButton hasPendingPage={hasPendingPage} />
       )}
       <SecondaryActions>
-        <Button
-          variant="link"
-          onClick={() => onStepChange({ mode: 'signIn', email: form.getValues('email') })}
-        >
+        <Button variant="link" onClick={showSignIn}>
           Sign in instead
         </Button>
       </SecondaryActions>

@@ -29,7 +29,7 @@ export function SignInStep({ options, initialEmail, hasPendingPage, onStepChange
   const changeMode = (mode) => onStepChange({ mode, email: form.getValues('email') });
 
   return (
-    <StandalonePage title="Sign in" description="Your team's links, one short word away.">
+    <StandalonePage title="Sign in" description="Your team's links, one word away">
       <ConnectionBanner />
       {isExpired && (
         <Banner action={signOutButton}>
