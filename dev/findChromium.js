@@ -24,6 +24,8 @@ export function getChromiumLaunchOptions() {
   return {
     executablePath: findChromium(),
     args: [
+      // Each new window would load two pages for its address bar.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter',
       '--disable-gpu',
       '--disable-quic',
       '--no-proxy-server',

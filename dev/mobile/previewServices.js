@@ -56,7 +56,12 @@ export function createPreviewServices() {
           (document.hidden ? onBackground : onForeground)?.(),
         ),
     },
-    network: { subscribe: (onChange) => addListener(window, 'online', onChange) },
+    network: {
+      subscribe(onChange) {
+        const removers = ['online', 'offline'].map((name) => addListener(window, name, onChange));
+        return () => removers.forEach((removeListener) => removeListener());
+      },
+    },
     sharing: { shareText: async ({ message }) => window.prompt('Share', message) },
     singleSignOn,
     splashScreen: { hide: doNothing },
