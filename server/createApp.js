@@ -13,7 +13,7 @@ import { createLinksRouter } from './routes/links.js';
 import { createMembershipsRouter } from './routes/memberships.js';
 import { createOpenSearchRouter } from './routes/openSearch.js';
 import { createPasswordsRouter } from './routes/passwords.js';
-import { createRedirectsRouter, redirectBareKeyword } from './routes/redirects.js';
+import { createRedirectsRouter, suggestGoLink } from './routes/redirects.js';
 import { createSessionsRouter } from './routes/sessions.js';
 import { createSsoRouter } from './routes/sso.js';
 import { createTagsRouter } from './routes/tags.js';
@@ -66,7 +66,7 @@ export function createApp(dependencies) {
   app.use(createTagsRouter(context));
   app.use(createOpenSearchRouter(context));
 
-  app.use(redirectBareKeyword);
+  app.use(suggestGoLink);
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context));
   return app;

@@ -17,12 +17,13 @@ describe('errors', () => {
     });
   });
 
-  it('treats an unknown path from a browser as a keyword', async () => {
-    const { headers } = await server.request('GET', '/wiki/Setup?a=1', {
+  it('offers a browser the go link for an unknown path', async () => {
+    const { status, body } = await server.request('GET', '/wiki/Setup?a=1&b', {
       headers: { Accept: 'text/html,*/*;q=0.8' },
     });
 
-    expect(headers.get('Location')).toBe('/go/wiki/Setup?a=1');
+    expect(status).toBe(404);
+    expect(body).toContain('href="/go/wiki/Setup?a=1&amp;b"');
   });
 
   it('answers malformed JSON with validation_failed', async () => {

@@ -84,6 +84,16 @@ export function sendWorkspaceNotFoundPage(response) {
   });
 }
 
+export function sendUnknownPathPage(response, goUrl) {
+  sendErrorPage(response, {
+    status: 404,
+    title: 'There’s no page here',
+    message: 'The address of a go link starts with /go/.',
+    actionLabel: 'Try it as a go link',
+    actionUrl: goUrl,
+  });
+}
+
 export function sendAliasLoopPage(response, { workspace, link }) {
   sendErrorPage(response, {
     status: 409,

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { readCredentials, renewSessionIfDue } from '../middleware/authentication.js';
-import { sendAliasLoopPage, sendWorkspaceNotFoundPage } from '../pages/errorPages.js';
+import {
+  sendAliasLoopPage,
+  sendUnknownPathPage,
+  sendWorkspaceNotFoundPage,
+} from '../pages/errorPages.js';
 
 const SHORT_HOSTNAME = 'go';
 // Express decodes capture groups and fails on a malformed escape, so the route has none.
@@ -35,10 +39,10 @@ function redirectToDashboard(response, page, parameters) {
   sendRedirect(response, `/app/${page}?${new URLSearchParams(parameters)}`);
 }
 
-/** Sends a browser that asks for `/wiki`, which no route matched, to `/go/wiki`. */
-export function redirectBareKeyword(request, response, next) {
+/** Offers `/go/wiki` to a browser that asks for `/wiki`, which no route matched. */
+export function suggestGoLink(request, response, next) {
   if (request.method !== 'GET' || request.accepts(['json', 'html']) !== 'html') return next();
-  return sendRedirect(response, `/go${getRawPath(request)}`);
+  return sendUnknownPathPage(response, `/go${getRawPath(request)}`);
 }
 
 export function createRedirectsRouter(context) {
