@@ -70,7 +70,7 @@ function appendQueryAndFragment(url, request) {
 export function resolveKeyword(keywordIndex, goPath) {
   let requestedLink;
   let currentPath = goPath;
-  // What Create is offered: for an alias, its own target, without the request's remainder.
+  // The path that an 'unknown' result reports. After an alias, it excludes the request's remainder.
   let targetPath = goPath;
   for (let aliasDepth = 0; aliasDepth <= MAX_ALIAS_DEPTH; aliasDepth += 1) {
     const request = splitUrl(currentPath);

@@ -38,14 +38,14 @@ export function findSimilarLinks(links, keyword) {
   const candidates = listCandidates(links, needle);
   const keywords = candidates.map((link) => link.keyword);
   const getLengthDifference = (link) => Math.abs(link.keyword.length - needle.length);
+  // A short needle must resemble the whole keyword, or start as it does.
+  const isPlausibleMatch = (link) =>
+    needle.length >= MIN_PARTIAL_MATCH_LENGTH ||
+    getLengthDifference(link) <= 1 ||
+    link.keyword[0] === needle[0];
   return (typoMatcher.filter(keywords, needle) ?? [])
     .map((index) => candidates[index])
-    .filter(
-      (link) =>
-        needle.length >= MIN_PARTIAL_MATCH_LENGTH ||
-        getLengthDifference(link) <= 1 ||
-        link.keyword[0] === needle[0],
-    )
+    .filter(isPlausibleMatch)
     .sort(
       (first, second) =>
         getLengthDifference(first) - getLengthDifference(second) || compareUseCounts(first, second),
